@@ -1,0 +1,3 @@
+// The result of subscribing to any event source.
+
+export type Unsubscribe = () => void;
