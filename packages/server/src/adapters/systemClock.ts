@@ -1,0 +1,5 @@
+// The operating system's clock.
+
+import type { Clock } from '../ports';
+
+export const systemClock: Clock = { now: () => new Date() };

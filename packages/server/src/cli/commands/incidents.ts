@@ -1,0 +1,7 @@
+import type { Command } from 'commander';
+import type { CommandRunner } from '../commandRunner';
+
+export function addIncidentCommands(
+  _program: Command,
+  _runner: CommandRunner
+): void {}

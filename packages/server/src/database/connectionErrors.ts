@@ -1,0 +1,29 @@
+// Tells a database outage from a failed query.
+
+const SOCKET_ERROR_CODES = new Set([
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+]);
+
+// Connection exception, insufficient resources, operator intervention.
+const OUTAGE_SQLSTATE = /^(08|53|57)/;
+
+// pg gives these errors no code.
+const CLIENT_ERROR_MESSAGE =
+  /^Connection terminated|is not queryable$|^timeout (exceeded|expired)|^Query read timeout/;
+
+export function isConnectionError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
+  return (
+    SOCKET_ERROR_CODES.has(code) ||
+    OUTAGE_SQLSTATE.test(code) ||
+    CLIENT_ERROR_MESSAGE.test(error.message)
+  );
+}

@@ -1,0 +1,18 @@
+// Every background job of the server.
+
+import { deleteExpiredRows } from '../services/cleanup';
+import { accountJobs } from './account';
+import { announcementJobs } from './announcements';
+import type { Job } from './job';
+import { timetableJobs } from './timetable';
+
+export const jobs: Job[] = [
+  ...timetableJobs,
+  ...announcementJobs,
+  ...accountJobs,
+  {
+    name: 'delete_expired_rows',
+    schedule: '40 * * * *',
+    run: deleteExpiredRows,
+  },
+];

@@ -1,0 +1,3 @@
+import type { EventLoader } from './eventLoader';
+
+export const loadAnnouncementEvents: EventLoader = async () => ({});

@@ -1,0 +1,3 @@
+import type { EventLoader } from './eventLoader';
+
+export const loadInvoiceEvents: EventLoader = async () => ({});

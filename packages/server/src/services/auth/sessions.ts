@@ -1,0 +1,129 @@
+// Session rows. A token is valid only while its row exists.
+
+import { DAY_MS, MINUTE_MS, type SignInMethod } from '@vaivem/shared';
+import { matchAny } from '../../database/expressions';
+import { publishChange } from '../changes';
+import {
+  getTimestamp,
+  runInTransaction,
+  type ServerContext,
+  type ServiceContext,
+} from '../context';
+import { UnauthorizedError } from '../errors';
+import { signSessionToken, type SessionClaims } from './sessionTokens';
+
+const SESSION_LIFETIME_MS = 30 * DAY_MS;
+
+/** `lastUsedAt` is written at most once per this interval. */
+export const LAST_USE_PRECISION_MS = 5 * MINUTE_MS;
+
+interface NewSession {
+  userId: string;
+  method: SignInMethod;
+  deviceName?: string;
+}
+
+/** Resolves to the new session's token. */
+export async function createSession(
+  context: ServerContext,
+  { userId, method, deviceName }: NewSession
+): Promise<string> {
+  const now = getTimestamp(context.clock);
+  const expiresAt = getTimestamp(context.clock, SESSION_LIFETIME_MS);
+  const { id } = await context.db
+    .insertInto('sessions')
+    .values({
+      userId,
+      method,
+      deviceName: deviceName || null,
+      createdAt: now,
+      lastUsedAt: now,
+      expiresAt,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await publishChange(context.db, {
+    kind: 'account',
+    userId,
+    resource: 'sessions',
+  });
+  return signSessionToken(context, {
+    userId,
+    sessionId: id,
+    expiresAt: Date.parse(expiresAt),
+  });
+}
+
+/** Restarts the session's lifetime and resolves to a new token for it. */
+export async function renewSession(
+  context: ServerContext,
+  session: SessionClaims
+): Promise<string> {
+  const expiresAt = getTimestamp(context.clock, SESSION_LIFETIME_MS);
+  await context.db
+    .updateTable('sessions')
+    .set({ expiresAt, lastUsedAt: getTimestamp(context.clock) })
+    .where('id', '=', session.sessionId)
+    .returning('id')
+    .executeTakeFirstOrThrow(
+      () => new UnauthorizedError('The session has ended.')
+    );
+  return signSessionToken(context, {
+    ...session,
+    expiresAt: Date.parse(expiresAt),
+  });
+}
+
+/** Updates `lastUsedAt`. Resolves to false when the session has ended. */
+export async function recordSessionUse(
+  { db, clock }: ServiceContext,
+  sessionId: string
+): Promise<boolean> {
+  const now = getTimestamp(clock);
+  const session = await db
+    .selectFrom('sessions')
+    .select('lastUsedAt')
+    .where('id', '=', sessionId)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!session) return false;
+
+  if (session.lastUsedAt <= getTimestamp(clock, -LAST_USE_PRECISION_MS)) {
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('id', '=', sessionId)
+      .execute();
+  }
+  return true;
+}
+
+export async function findEndedSessionIds(
+  { db }: ServiceContext,
+  sessionIds: string[]
+): Promise<string[]> {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', matchAny(sessionIds))
+    .execute();
+  const activeIds = new Set(sessions.map(session => session.id));
+  return sessionIds.filter(id => !activeIds.has(id));
+}
+
+/** Ends one session, or all without `sessionId`. Resolves to the count ended. */
+export function endSessions(
+  context: ServiceContext,
+  userId: string,
+  sessionId?: string
+): Promise<number> {
+  return runInTransaction(context, async ({ db }) => {
+    let query = db.deleteFrom('sessions').where('userId', '=', userId);
+    if (sessionId) query = query.where('id', '=', sessionId);
+    const ids = (await query.returning('id').execute()).map(({ id }) => id);
+
+    await publishChange(db, { kind: 'sessionEnded', ids });
+    await publishChange(db, { kind: 'account', userId, resource: 'sessions' });
+    return ids.length;
+  });
+}

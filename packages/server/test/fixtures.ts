@@ -1,0 +1,32 @@
+// Vitest's `test` with a `server` per file and a new `passenger` per test.
+
+import { test as baseTest } from 'vitest';
+import {
+  startTestServer,
+  type TestPassenger,
+  type TestServer,
+} from './testServer';
+
+interface Fixtures {
+  fileServer: TestServer;
+  server: TestServer;
+  passenger: TestPassenger;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  fileServer: [
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'file' },
+  ],
+  server: async ({ fileServer }, provide) => {
+    await provide(fileServer);
+    fileServer.clock.reset();
+  },
+  passenger: async ({ server }, provide) => {
+    await provide(await server.createPassenger());
+  },
+});
