@@ -1,6 +1,10 @@
 // The release entry point.
 
 import { collectDefaultMetrics } from 'prom-client';
+import {
+  createGoogleKeySet,
+  createGoogleVerifier,
+} from './adapters/googleVerifier';
 import { createLogger } from './adapters/logger';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
@@ -11,12 +15,20 @@ import { describeStartupError } from './startupErrors';
 async function runServer(): Promise<void> {
   const settings = readServerSettings();
   const logger = createLogger(settings.logLevel);
+  const googleVerifier =
+    settings.googleClientIds.length === 0
+      ? null
+      : createGoogleVerifier({
+          keySet: createGoogleKeySet(),
+          clientIds: settings.googleClientIds,
+          clock: systemClock,
+        });
   const server = await startServer({
     settings,
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(settings),
-    googleVerifier: null,
+    googleVerifier,
     pushSender: null,
     plainHttpSlipOrigins: [],
   });

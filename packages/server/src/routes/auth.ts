@@ -2,6 +2,7 @@
 
 import {
   authResponseSchema,
+  googleSignInRequestSchema,
   sendCodeRequestSchema,
   verifyCodeRequestSchema,
 } from '@vaivem/shared';
@@ -9,6 +10,7 @@ import {
   refreshSignIn,
   sendSignInCode,
   signInWithCode,
+  signInWithGoogle,
 } from '../services/auth/signIn';
 import {
   definePassengerRoute,
@@ -34,6 +36,16 @@ export const authRoutes: Route[] = [
     response: authResponseSchema,
     handle: ({ context, body, ipAddress }) =>
       signInWithCode(context, body, ipAddress),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/google',
+    summary:
+      'Sign in with a Google ID token; a 409 asks for an e-mailed code first',
+    body: googleSignInRequestSchema,
+    response: authResponseSchema,
+    handle: ({ context, body, ipAddress }) =>
+      signInWithGoogle(context, body, ipAddress),
   }),
   definePassengerRoute({
     method: 'post',

@@ -14,6 +14,11 @@ import {
 } from '../context';
 import { InvalidInputError, UnauthorizedError } from '../errors';
 
+/** For a request that was authenticated just before its account's deletion. */
+export function createDeletedAccountError(): UnauthorizedError {
+  return new UnauthorizedError('The account no longer exists.');
+}
+
 async function findChosenStop(
   { db }: ServiceContext,
   stopId: string | null
@@ -47,9 +52,7 @@ export async function getUser(
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(
-      () => new UnauthorizedError('The account no longer exists.')
-    );
+    .executeTakeFirstOrThrow(createDeletedAccountError);
   return {
     ...user,
     boardingStop: await findChosenStop(context, user.boardingStopId),

@@ -1,6 +1,11 @@
 // Session rows. A token is valid only while its row exists.
 
-import { DAY_MS, MINUTE_MS, type SignInMethod } from '@vaivem/shared';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  type Session,
+  type SignInMethod,
+} from '@vaivem/shared';
 import { matchAny } from '../../database/expressions';
 import { publishChange } from '../changes';
 import {
@@ -9,7 +14,7 @@ import {
   type ServerContext,
   type ServiceContext,
 } from '../context';
-import { UnauthorizedError } from '../errors';
+import { NotFoundError, UnauthorizedError } from '../errors';
 import { signSessionToken, type SessionClaims } from './sessionTokens';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
@@ -17,7 +22,7 @@ const SESSION_LIFETIME_MS = 30 * DAY_MS;
 /** `lastUsedAt` is written at most once per this interval. */
 export const LAST_USE_PRECISION_MS = 5 * MINUTE_MS;
 
-interface NewSession {
+export interface NewSession {
   userId: string;
   method: SignInMethod;
   deviceName?: string;
@@ -98,6 +103,24 @@ export async function recordSessionUse(
   return true;
 }
 
+/** The current session first, then the most recently used. */
+export async function listSessions(
+  { db, clock }: ServiceContext,
+  userId: string,
+  currentSessionId?: string
+): Promise<Session[]> {
+  const rows = await db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'method', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', userId)
+    .where('expiresAt', '>', getTimestamp(clock))
+    .orderBy('lastUsedAt', 'desc')
+    .execute();
+  return rows
+    .map(row => ({ ...row, isCurrent: row.id === currentSessionId }))
+    .sort((left, right) => Number(right.isCurrent) - Number(left.isCurrent));
+}
+
 export async function findEndedSessionIds(
   { db }: ServiceContext,
   sessionIds: string[]
@@ -126,4 +149,16 @@ export function endSessions(
     await publishChange(db, { kind: 'account', userId, resource: 'sessions' });
     return ids.length;
   });
+}
+
+/** Throws `NotFoundError` unless the passenger owns the session. */
+export async function endSession(
+  context: ServiceContext,
+  userId: string,
+  sessionId: string
+): Promise<void> {
+  const endedCount = await endSessions(context, userId, sessionId);
+  if (endedCount === 0) {
+    throw new NotFoundError(`No session has the id ${sessionId}.`);
+  }
 }

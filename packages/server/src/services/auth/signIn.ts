@@ -2,14 +2,21 @@
 
 import type {
   AuthResponse,
+  GoogleSignInRequest,
   Language,
   SendCodeRequest,
   VerifyCodeRequest,
 } from '@vaivem/shared';
 import { findOrCreateUserId, getUser } from '../account/users';
 import { runInTransaction, type ServerContext } from '../context';
+import { ConflictError, InvalidInputError } from '../errors';
 import { redeemEmailCode, sendEmailCode } from './emailCodes';
-import { createSession, renewSession } from './sessions';
+import {
+  findLinkedUserId,
+  linkGoogleAccount,
+  verifyGoogleToken,
+} from './googleAccounts';
+import { createSession, renewSession, type NewSession } from './sessions';
 import type { SessionClaims } from './sessionTokens';
 
 const DEFAULT_LANGUAGE: Language = 'en';
@@ -32,12 +39,29 @@ export async function sendSignInCode(
   );
 }
 
+async function startSession(
+  context: ServerContext,
+  session: NewSession
+): Promise<AuthResponse> {
+  const token = await createSession(context, session);
+  return { token, user: await getUser(context, session.userId) };
+}
+
 export async function signInWithCode(
   context: ServerContext,
   request: VerifyCodeRequest,
   ipAddress: string
 ): Promise<AuthResponse> {
   const { email, code, deviceName, language = DEFAULT_LANGUAGE } = request;
+  // Checked first, so that a refused token does not consume the code.
+  const identity = request.googleIdToken
+    ? await verifyGoogleToken(context, request.googleIdToken, ipAddress)
+    : null;
+  if (identity && identity.email !== email) {
+    throw InvalidInputError.fromFields({
+      googleIdToken: 'Must be issued for the same e-mail address.',
+    });
+  }
   await redeemEmailCode(
     context,
     { email, code, purpose: 'sign_in' },
@@ -45,13 +69,34 @@ export async function signInWithCode(
   );
 
   return runInTransaction(context, async transaction => {
-    const userId = await findOrCreateUserId(transaction, email, language);
-    const token = await createSession(transaction, {
-      userId,
-      method: 'email',
-      deviceName,
-    });
-    return { token, user: await getUser(transaction, userId) };
+    const userId = identity
+      ? await linkGoogleAccount(transaction, identity, language)
+      : await findOrCreateUserId(transaction, email, language);
+    const method = identity ? 'google' : 'email';
+    return startSession(transaction, { userId, method, deviceName });
+  });
+}
+
+export async function signInWithGoogle(
+  context: ServerContext,
+  request: GoogleSignInRequest,
+  ipAddress: string
+): Promise<AuthResponse> {
+  const { idToken, deviceName, language = DEFAULT_LANGUAGE } = request;
+  const identity = await verifyGoogleToken(context, idToken, ipAddress);
+
+  return runInTransaction(context, async transaction => {
+    const linkedUserId = await findLinkedUserId(transaction, identity);
+    if (linkedUserId === null && !identity.isEmailTrusted) {
+      throw new ConflictError(
+        'Confirm this address with an e-mailed code: pass the token to /auth/email/verify as googleIdToken.',
+        { code: 'email_confirmation_required' }
+      );
+    }
+    const userId =
+      linkedUserId ??
+      (await linkGoogleAccount(transaction, identity, language));
+    return startSession(transaction, { userId, method: 'google', deviceName });
   });
 }
 
