@@ -1,4 +1,4 @@
-// Monthly invoices.
+// Monthly invoices, and the sheet rows that were imported for them.
 
 import { sql, type Kysely } from 'kysely';
 
@@ -19,5 +19,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       version integer not null default 1
     );
     create index on invoices (email);
+    create index on invoices (month desc, reference);
+
+    -- Recognizes a row of an old sheet, so that it cannot undo later edits.
+    create table imported_invoice_rows (
+      reference text not null references invoices (reference),
+      terms_hash text not null,
+      status text not null check (status in ('open', 'paid')),
+      primary key (reference, terms_hash, status)
+    );
   `.execute(db);
 }

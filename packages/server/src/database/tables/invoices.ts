@@ -1,5 +1,6 @@
 // Row types of the invoice tables.
 
+import type { PaymentStatus } from '@vaivem/shared';
 import type { Generated } from 'kysely';
 
 export interface InvoiceTables {
@@ -14,5 +15,10 @@ export interface InvoiceTables {
     slipUrl: string;
     paidAt: string | null;
     version: Generated<number>;
+  };
+  importedInvoiceRows: {
+    reference: string;
+    termsHash: string;
+    status: PaymentStatus;
   };
 }

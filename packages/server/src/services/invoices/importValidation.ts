@@ -1,0 +1,107 @@
+// Finds every problem of an invoice sheet at once, before anything is written.
+
+import type { PaymentStatus, StaffInvoice } from '@vaivem/shared';
+import type { ServiceContext } from '../context';
+import { InvalidInputError } from '../errors';
+import {
+  createInvoiceInputSchema,
+  invoiceIdentitySchema,
+  type InvoiceInput,
+} from './invoiceInput';
+import { listInvoicesByReference } from './invoiceQueries';
+import { findIdentityConflicts } from './invoiceTerms';
+
+export interface InvoiceImportRow extends InvoiceInput {
+  /** The row's number in the sheet, for messages. */
+  rowNumber: number;
+  status: PaymentStatus;
+}
+
+export interface InvoiceImportProblem {
+  rowNumber: number;
+  field: keyof InvoiceInput;
+  message: string;
+}
+
+export class InvoiceImportError extends InvalidInputError {
+  constructor(readonly problems: readonly InvoiceImportProblem[]) {
+    super(
+      problems
+        .map(
+          ({ rowNumber, field, message }) =>
+            `Row ${rowNumber}, ${field}: ${message}`
+        )
+        .join('\n')
+    );
+  }
+}
+
+export interface ValidatedRow {
+  row: InvoiceImportRow;
+  stored: StaffInvoice | undefined;
+}
+
+function findDuplicateReferences(
+  rows: readonly InvoiceImportRow[]
+): InvoiceImportProblem[] {
+  const problems: InvoiceImportProblem[] = [];
+  const firstRowNumbers = new Map<string, number>();
+  for (const { reference, rowNumber } of rows) {
+    const firstRowNumber = firstRowNumbers.get(reference);
+    if (firstRowNumber === undefined) {
+      firstRowNumbers.set(reference, rowNumber);
+      continue;
+    }
+    problems.push({
+      rowNumber,
+      field: 'reference',
+      message: `Row ${firstRowNumber} has the same reference, ${reference}.`,
+    });
+  }
+  return problems;
+}
+
+/** Resolves to the normalized rows, or rejects with `InvoiceImportError`. */
+export async function validateImportRows(
+  context: ServiceContext,
+  inputRows: readonly InvoiceImportRow[]
+): Promise<ValidatedRow[]> {
+  const inputSchema = createInvoiceInputSchema(context);
+  const fieldProblems: InvoiceImportProblem[] = [];
+  const rows: InvoiceImportRow[] = [];
+  for (const row of inputRows) {
+    const { data, error } = inputSchema.safeParse(row);
+    for (const { path, message } of error?.issues ?? []) {
+      const field = path[0] as keyof InvoiceInput;
+      fieldProblems.push({ rowNumber: row.rowNumber, field, message });
+    }
+    // A row with invalid terms is still checked for duplicates and conflicts.
+    const normalized = data ?? invoiceIdentitySchema.safeParse(row).data;
+    if (normalized) rows.push({ ...row, ...normalized });
+  }
+
+  const storedInvoices = await listInvoicesByReference(
+    context,
+    rows.map(row => row.reference)
+  );
+  const storedByReference = new Map(
+    storedInvoices.map(invoice => [invoice.reference, invoice])
+  );
+  const validatedRows = rows.map(row => ({
+    row,
+    stored: storedByReference.get(row.reference),
+  }));
+
+  const problems = [
+    ...fieldProblems,
+    ...findDuplicateReferences(rows),
+    ...validatedRows.flatMap(({ row, stored }) =>
+      findIdentityConflicts(stored, row).map(conflict => ({
+        rowNumber: row.rowNumber,
+        ...conflict,
+      }))
+    ),
+  ].sort((left, right) => left.rowNumber - right.rowNumber);
+  if (problems.length > 0) throw new InvoiceImportError(problems);
+  return validatedRows;
+}
