@@ -1,13 +1,14 @@
 // Row types of the announcement tables.
 
-import type { Announcement } from '@vaivem/shared';
+import type { Announcement, AnnouncementRead } from '@vaivem/shared';
+import type { Generated } from 'kysely';
 
 export interface AnnouncementTables {
-  announcements: Announcement;
-  announcementReads: {
+  announcements: Announcement & { isPushEnqueued: Generated<boolean> };
+  announcementReads: AnnouncementRead;
+  announcementReadCursors: {
     userId: string;
-    announcementId: string;
-    readAt: string;
+    sequence: number;
   };
   pushTokens: {
     sessionId: string;
@@ -15,5 +16,15 @@ export interface AnnouncementTables {
     token: string;
     platform: string;
     updatedAt: string;
+  };
+  pendingPushes: {
+    announcementId: string;
+    batchIndex: number;
+    sessionId: string;
+  };
+  digests: {
+    date: string;
+    afterSequence: number;
+    throughSequence: number;
   };
 }
