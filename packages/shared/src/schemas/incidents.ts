@@ -8,8 +8,11 @@ import {
   instantSchema,
   versionSchema,
 } from './common';
+import { directionSchema } from './lines';
 
 export const INCIDENT_DESCRIPTION_LENGTH = { min: 10, max: 1000 } as const;
+export const INCIDENT_REPLY_LENGTH = { min: 1, max: 1000 } as const;
+export const MAX_INCIDENT_LINE_COUNT = 50;
 
 export const incidentTypeSchema = z.enum([
   'delay',
@@ -35,6 +38,9 @@ export const incidentStateSchema = z.enum([
 ]);
 export type IncidentState = z.infer<typeof incidentStateSchema>;
 
+const authorRoleSchema = z.enum(['operator', 'passenger']);
+export type AuthorRole = z.infer<typeof authorRoleSchema>;
+
 export const incidentSchema = z.object({
   id: idSchema,
   /** Null once the author's account is deleted. */
@@ -43,35 +49,139 @@ export const incidentSchema = z.object({
   severity: incidentSeveritySchema,
   description: z.string(),
   lineIds: z.array(idSchema),
+  /** In the order of `lineIds`, archived lines included. */
+  lineCodes: z.array(z.string()),
   tripId: idSchema.nullable(),
   occurredAt: instantSchema,
   state: incidentStateSchema,
+  /** The passenger has not opened the operator's latest reply. */
+  hasUnseenReply: z.boolean(),
   createdAt: instantSchema,
   version: versionSchema,
 });
 export type Incident = z.infer<typeof incidentSchema>;
 
+/** `open` selects the states open, in_review and answered. */
+const incidentFilterSchema = z.enum(['all', 'open']);
+export type IncidentFilter = z.infer<typeof incidentFilterSchema>;
+
+export const incidentQuerySchema = z.object({
+  filter: incidentFilterSchema.default('all'),
+  cursor: cursorSchema,
+});
+export type IncidentQuery = z.infer<typeof incidentQuerySchema>;
+
+/** The counts cover all of the passenger's incidents, whatever the filter. */
 export const incidentPageSchema = z.object({
   items: z.array(incidentSchema),
   nextCursor: cursorSchema,
+  openCount: z.int().nonnegative(),
+  unseenCount: z.int().nonnegative(),
 });
+export type IncidentPage = z.infer<typeof incidentPageSchema>;
 
 export const incidentReplySchema = z.object({
   id: idSchema,
   incidentId: idSchema,
-  authorRole: z.enum(['operator', 'passenger']),
+  authorRole: authorRoleSchema,
   body: z.string(),
   createdAt: instantSchema,
 });
 export type IncidentReply = z.infer<typeof incidentReplySchema>;
 
+export const incidentReplyListSchema = z.object({
+  items: z.array(incidentReplySchema),
+});
+
+const incidentTimelineEntrySchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('state_change'),
+    state: incidentStateSchema,
+    authorRole: authorRoleSchema,
+    createdAt: instantSchema,
+  }),
+  incidentReplySchema.extend({ kind: z.literal('reply') }),
+]);
+export type IncidentTimelineEntry = z.infer<typeof incidentTimelineEntrySchema>;
+
+export const incidentTripSchema = z.object({
+  id: idSchema,
+  lineId: idSchema,
+  direction: directionSchema,
+  scheduledDeparture: instantSchema,
+});
+export type IncidentTrip = z.infer<typeof incidentTripSchema>;
+
+export const incidentDetailSchema = incidentSchema.extend({
+  trip: incidentTripSchema.nullable(),
+  /** Oldest first. */
+  timeline: z.array(incidentTimelineEntrySchema),
+});
+export type IncidentDetail = z.infer<typeof incidentDetailSchema>;
+
 export const createIncidentRequestSchema = z.object({
+  /** An idempotency key: a replay returns the stored incident. */
   id: idSchema.optional(),
   type: incidentTypeSchema,
   severity: incidentSeveritySchema,
   description: createTextSchema(INCIDENT_DESCRIPTION_LENGTH),
-  lineIds: z.array(idSchema).min(1).max(50),
+  lineIds: z.array(idSchema).min(1).max(MAX_INCIDENT_LINE_COUNT),
   occurredAt: instantSchema.optional(),
   tripId: idSchema.optional(),
 });
 export type CreateIncidentRequest = z.infer<typeof createIncidentRequestSchema>;
+
+export const createIncidentReplyRequestSchema = z.object({
+  /** An idempotency key: a replay returns the stored reply. */
+  id: idSchema.optional(),
+  body: createTextSchema(INCIDENT_REPLY_LENGTH),
+});
+export type CreateIncidentReplyRequest = z.infer<
+  typeof createIncidentReplyRequestSchema
+>;
+
+export const markIncidentSeenRequestSchema = z.object({
+  /** The version on screen. A reply added after it stays unseen. */
+  version: versionSchema,
+});
+
+const staffIncidentFields = {
+  passenger: z
+    .object({
+      name: z.string(),
+      email: z.string(),
+      phone: z.string().nullable(),
+    })
+    .nullable(),
+  /** The incident is not closed, and the passenger wrote last. */
+  isAwaitingReply: z.boolean(),
+};
+
+const staffIncidentSchema = incidentSchema.extend(staffIncidentFields);
+export type StaffIncident = z.infer<typeof staffIncidentSchema>;
+
+export const staffIncidentDetailSchema =
+  incidentDetailSchema.extend(staffIncidentFields);
+export type StaffIncidentDetail = z.infer<typeof staffIncidentDetailSchema>;
+
+export const staffIncidentPageSchema = z.object({
+  items: z.array(staffIncidentSchema),
+  nextCursor: cursorSchema,
+});
+
+export const staffIncidentQuerySchema = z.object({
+  filter: z
+    .enum([...incidentFilterSchema.options, 'awaiting_reply'])
+    .default('all'),
+  state: incidentStateSchema.optional(),
+  severity: incidentSeveritySchema.optional(),
+  lineId: idSchema.optional(),
+  cursor: cursorSchema,
+});
+export type StaffIncidentQuery = z.infer<typeof staffIncidentQuerySchema>;
+
+export const updateIncidentRequestSchema = z.object({
+  /** Only creation sets `open`, and only an operator's reply `answered`. */
+  state: incidentStateSchema.extract(['in_review', 'closed']),
+});
+export type UpdateIncidentRequest = z.infer<typeof updateIncidentRequestSchema>;

@@ -1,12 +1,20 @@
 // Row types of the incident tables.
 
 import type {
-  IncidentReply,
+  AuthorRole,
   IncidentSeverity,
   IncidentState,
   IncidentType,
 } from '@vaivem/shared';
 import type { Generated } from 'kysely';
+
+interface TimelineRow {
+  incidentId: string;
+  /** The version that this entry produced; the timeline's sort key. */
+  incidentVersion: number;
+  authorRole: AuthorRole;
+  createdAt: string;
+}
 
 export interface IncidentTables {
   incidents: {
@@ -19,8 +27,11 @@ export interface IncidentTables {
     tripId: string | null;
     occurredAt: string;
     state: IncidentState;
+    /** The version of the operator's latest reply, or null once it is seen. */
+    unseenReplyVersion: number | null;
     createdAt: string;
     version: Generated<number>;
   };
-  incidentReplies: IncidentReply;
+  incidentStateChanges: TimelineRow & { state: IncidentState };
+  incidentReplies: TimelineRow & { id: string; body: string };
 }

@@ -1,0 +1,89 @@
+// The queries behind both the passenger's and the staff's view of incidents.
+
+import { idSchema, instantSchema, type Incident } from '@vaivem/shared';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Database, Tables } from '../../database/schema';
+import { NotFoundError } from '../errors';
+import { buildPage, decodeCursor, type Page } from '../pagination';
+
+const PAGE_SIZE = 30;
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+/** Who reads or writes. A passenger has access to their own incidents only. */
+export type IncidentActor =
+  { role: 'operator' } | { role: 'passenger'; userId: string };
+
+export const OPERATOR_ACTOR: IncidentActor = { role: 'operator' };
+
+export function getPassengerActor(userId: string): IncidentActor {
+  return { role: 'passenger', userId };
+}
+
+export type IncidentSelection<Row = Incident> = SelectQueryBuilder<
+  Tables,
+  'incidents',
+  Row
+>;
+
+export function selectIncidents(
+  db: Database,
+  actor: IncidentActor
+): IncidentSelection {
+  const selection = db.selectFrom('incidents').select([
+    'id',
+    'userId',
+    'type',
+    'severity',
+    'description',
+    'lineIds',
+    sql<string[]>`array(
+        select code from lines
+        where lines.id = any(incidents.line_ids)
+        order by array_position(incidents.line_ids, lines.id)
+      )`.as('lineCodes'),
+    'tripId',
+    'occurredAt',
+    'state',
+    sql<boolean>`unseen_reply_version is not null`.as('hasUnseenReply'),
+    'createdAt',
+    'version',
+  ]);
+  return actor.role === 'passenger'
+    ? selection.where('userId', '=', actor.userId)
+    : selection;
+}
+
+/** Throws `NotFoundError` when `selection` has no incident with `id`. */
+export function readIncident<Row>(
+  selection: IncidentSelection<Row>,
+  id: string
+): Promise<Row> {
+  return selection
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(
+      () => new NotFoundError(`No incident has the id ${id}.`)
+    );
+}
+
+/** Newest first. */
+export async function readIncidentPage<Row extends Incident>(
+  selection: IncidentSelection<Row>,
+  cursor: string | undefined
+): Promise<Page<Row>> {
+  let query = selection
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (cursor !== undefined) {
+    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(eb =>
+      eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(createdAt, id))
+    );
+  }
+  return buildPage<Row>(await query.execute(), PAGE_SIZE, row => [
+    row.createdAt,
+    row.id,
+  ]);
+}

@@ -1,0 +1,74 @@
+// Limits on a passenger's reports and replies per rolling hour. They count the
+// stored rows, so a replay or a rejected request is never charged.
+
+import { HOUR_MS } from '@vaivem/shared';
+import type { Database } from '../../database/schema';
+import type { Clock } from '../../ports';
+import type { ServiceContext } from '../context';
+import { RateLimitError, UnauthorizedError } from '../errors';
+
+const MAX_REPORTS_PER_HOUR = 10;
+const MAX_REPLIES_PER_HOUR = 30;
+
+/**
+ * Serializes the passenger's incident writes until the transaction ends. That
+ * keeps the limits exact, and no text can be added during account deletion.
+ */
+export async function lockPassenger(
+  db: Database,
+  userId: string
+): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(
+      () => new UnauthorizedError('The account has been deleted.')
+    );
+}
+
+// A limit of N is reached while the Nth newest row is under an hour old.
+function assertOutsideWindow(
+  clock: Clock,
+  row: { createdAt: string } | undefined
+): void {
+  if (!row) return;
+  const remainingMs =
+    Date.parse(row.createdAt) + HOUR_MS - clock.now().getTime();
+  if (remainingMs > 0) throw new RateLimitError(remainingMs);
+}
+
+/** Requires `lockPassenger`. */
+export async function enforceReportLimit(
+  { db, clock }: ServiceContext,
+  userId: string
+): Promise<void> {
+  const oldestCountedReport = await db
+    .selectFrom('incidents')
+    .select('createdAt')
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .offset(MAX_REPORTS_PER_HOUR - 1)
+    .limit(1)
+    .executeTakeFirst();
+  assertOutsideWindow(clock, oldestCountedReport);
+}
+
+/** Requires `lockPassenger`. */
+export async function enforceReplyLimit(
+  { db, clock }: ServiceContext,
+  userId: string
+): Promise<void> {
+  const oldestCountedReply = await db
+    .selectFrom('incidentReplies')
+    .innerJoin('incidents', 'incidents.id', 'incidentId')
+    .select('incidentReplies.createdAt')
+    .where('userId', '=', userId)
+    .where('authorRole', '=', 'passenger')
+    .orderBy('incidentReplies.createdAt', 'desc')
+    .offset(MAX_REPLIES_PER_HOUR - 1)
+    .limit(1)
+    .executeTakeFirst();
+  assertOutsideWindow(clock, oldestCountedReply);
+}

@@ -1,0 +1,115 @@
+// The replies that a passenger and the operator exchange on an incident.
+
+import { randomUUID } from 'node:crypto';
+import type {
+  CreateIncidentReplyRequest,
+  Incident,
+  IncidentReply,
+} from '@vaivem/shared';
+import { publishChange } from '../changes';
+import {
+  getTimestamp,
+  runInTransaction,
+  type ServiceContext,
+} from '../context';
+import { ConflictError } from '../errors';
+import {
+  readIncident,
+  selectIncidents,
+  type IncidentActor,
+} from './incidentQueries';
+import { enforceReplyLimit, lockPassenger } from './limits';
+import { canTransition, storeStateChange } from './states';
+import { selectReplies } from './timeline';
+
+export async function listReplies(
+  { db }: ServiceContext,
+  actor: IncidentActor,
+  incidentId: string
+): Promise<IncidentReply[]> {
+  const incident = await readIncident(selectIncidents(db, actor), incidentId);
+  return selectReplies(db).where('incidentId', '=', incident.id).execute();
+}
+
+function assertAcceptsReplies({ state, userId }: Incident): void {
+  if (state === 'closed') {
+    throw new ConflictError('The incident is closed and accepts no replies.', {
+      code: 'incident_closed',
+    });
+  }
+  if (userId === null) {
+    throw new ConflictError(
+      "The passenger's account is deleted, so the incident accepts no replies.",
+      { code: 'incident_anonymized' }
+    );
+  }
+}
+
+async function insertReply(
+  context: ServiceContext,
+  incident: Incident,
+  reply: IncidentReply
+): Promise<void> {
+  const { db } = context;
+  const { id, incidentId, authorRole } = reply;
+  const isOperatorReply = authorRole === 'operator';
+  const version = incident.version + 1;
+
+  await db
+    .insertInto('incidentReplies')
+    .values({ ...reply, incidentVersion: version })
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(
+      () => new ConflictError(`The reply id ${id} is already in use.`)
+    );
+  await db
+    .updateTable('incidents')
+    .set(
+      isOperatorReply ? { version, unseenReplyVersion: version } : { version }
+    )
+    .where('id', '=', incidentId)
+    .execute();
+  await publishChange(db, { kind: 'incidentReply', ids: [id] });
+  await publishChange(db, { kind: 'incident', ids: [incidentId] });
+
+  if (isOperatorReply && canTransition(incident.state, 'answered')) {
+    await storeStateChange(context, {
+      incidentId,
+      state: 'answered',
+      authorRole,
+    });
+  }
+}
+
+/** A replay returns the stored reply, even after the incident is closed. */
+export function createReply(
+  context: ServiceContext,
+  actor: IncidentActor,
+  incidentId: string,
+  { id = randomUUID(), body }: CreateIncidentReplyRequest
+): Promise<IncidentReply> {
+  return runInTransaction(context, async transaction => {
+    const { db, clock } = transaction;
+    // The same lock order as account deletion: passenger, then incident.
+    if (actor.role === 'passenger') await lockPassenger(db, actor.userId);
+    const incident = await readIncident(
+      selectIncidents(db, actor).forUpdate(),
+      incidentId
+    );
+
+    const identity = { id, incidentId, authorRole: actor.role };
+    const storedReply = await selectReplies(db)
+      .where(eb => eb.and(identity))
+      .executeTakeFirst();
+    if (storedReply) return storedReply;
+
+    assertAcceptsReplies(incident);
+    if (actor.role === 'passenger') {
+      await enforceReplyLimit(transaction, actor.userId);
+    }
+    const reply = { ...identity, body, createdAt: getTimestamp(clock) };
+    await insertReply(transaction, incident, reply);
+    return reply;
+  });
+}
