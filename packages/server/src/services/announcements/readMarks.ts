@@ -3,13 +3,14 @@
 
 import type { AnnouncementRead, AnnouncementReadState } from '@vaivem/shared';
 import { sql } from 'kysely';
+import { createDeletedAccountError } from '../account/users';
 import { publishChange } from '../changes';
 import {
   getTimestamp,
   runInTransaction,
   type ServiceContext,
 } from '../context';
-import { InvalidInputError, UnauthorizedError } from '../errors';
+import { InvalidInputError } from '../errors';
 import { getAnnouncement, getLatestSequence } from './announcements';
 
 function publishReadChange(
@@ -67,7 +68,7 @@ export async function getReadState(
     from read_through
   `.execute(db);
   const [readState] = rows;
-  if (!readState) throw new UnauthorizedError('The account no longer exists.');
+  if (!readState) throw createDeletedAccountError();
   return readState;
 }
 

@@ -4,6 +4,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { Language } from '@vaivem/shared';
 import type { ServerSettings } from '../../config/settings';
+import { updatePreferences } from '../account/preferences';
 import type { ServerContext } from '../context';
 import { computeHmac } from '../hmac';
 
@@ -43,4 +44,14 @@ export async function findSubscriber(
     .select(['userId', 'language', 'emailDigest'])
     .where('users.id', '=', userId)
     .executeTakeFirst();
+}
+
+export async function unsubscribeFromDigest(
+  context: ServerContext,
+  token: string
+): Promise<Subscriber | undefined> {
+  const subscriber = await findSubscriber(context, token);
+  if (!subscriber?.emailDigest) return subscriber;
+  await updatePreferences(context, subscriber.userId, { emailDigest: false });
+  return { ...subscriber, emailDigest: false };
 }
