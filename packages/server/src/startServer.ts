@@ -7,6 +7,7 @@ import { createApp } from './app';
 import { createDatabase, createPool } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { startJobRunner } from './jobs/jobRunner';
+import { enqueueTripGeneration } from './jobs/timetable';
 import { relayChanges } from './realtime/eventRelay';
 import { createInstance, type Instance } from './realtime/instance';
 import { attachSocketServer } from './realtime/socketServer';
@@ -71,6 +72,7 @@ export async function startServer(
     await instance.changeFeed.start();
     shutdownSteps.push(() => instance.changeFeed.stop());
 
+    await enqueueTripGeneration(instance.context);
     const jobRunner = await startJobRunner(instance.context, pool);
     shutdownSteps.push(() => jobRunner.stop());
 

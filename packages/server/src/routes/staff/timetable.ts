@@ -1,3 +1,12 @@
-import type { Route } from '../defineRoute';
+// The staff routes of the timetable.
 
-export const staffTimetableRoutes: Route[] = [];
+import type { Route } from '../defineRoute';
+import { staffLineRoutes } from './lines';
+import { staffServiceRoutes } from './services';
+import { staffTripRoutes } from './trips';
+
+export const staffTimetableRoutes: Route[] = [
+  ...staffLineRoutes,
+  ...staffServiceRoutes,
+  ...staffTripRoutes,
+];

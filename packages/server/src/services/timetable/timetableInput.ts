@@ -4,6 +4,8 @@
 import type { Direction } from '@vaivem/shared';
 
 export interface StopInput {
+  /** The stored stop that this is, for a source that knows it. */
+  id?: string;
   /** The source's own stable id (GTFS `stop_id`); null when it has none. */
   sourceId: string | null;
   name: string;
@@ -33,7 +35,7 @@ export interface CalendarInput {
 
 /** One recurring departure, which yields one trip per service date. */
 export interface ScheduleInput {
-  /** Unique within the line and stable across imports of the same departure. */
+  /** Unique within the line and direction, and stable across imports. */
   key: string;
   direction: Direction;
   /** Seconds after noon minus 12 h on the service date; can exceed 24 h. */

@@ -1,0 +1,56 @@
+// Reads stop patterns with their stops.
+
+import {
+  resolvePatternStops,
+  type LineTripPage,
+  type Stop,
+} from '@vaivem/shared';
+import { matchAny } from '../../database/expressions';
+import type { ServiceContext } from '../context';
+
+/** Lists each stop once, however many of the patterns serve it. */
+export async function loadStopPatterns(
+  { db }: ServiceContext,
+  patternIds: readonly string[]
+): Promise<Pick<LineTripPage, 'stopPatterns' | 'stops'>> {
+  const patterns = await db
+    .selectFrom('stopPatterns')
+    .select(['id', 'stopIds', 'offsetMinutes'])
+    .where('id', '=', matchAny([...new Set(patternIds)]))
+    .orderBy('id')
+    .execute();
+  const stopIds = new Set(patterns.flatMap(pattern => pattern.stopIds));
+  const stops = await db
+    .selectFrom('stops')
+    .select([
+      'id',
+      'lineId',
+      'direction',
+      'name',
+      'street',
+      'district',
+      'lat',
+      'lng',
+    ])
+    .where('id', '=', matchAny([...stopIds]))
+    .orderBy('id')
+    .execute();
+
+  const indexByStopId = new Map(stops.map((stop, index) => [stop.id, index]));
+  return {
+    stops,
+    stopPatterns: patterns.map(pattern => ({
+      id: pattern.id,
+      stopIndexes: pattern.stopIds.flatMap(id => indexByStopId.get(id) ?? []),
+      offsetMinutes: pattern.offsetMinutes,
+    })),
+  };
+}
+
+export async function listPatternStops(
+  context: ServiceContext,
+  patternId: string
+): Promise<Stop[]> {
+  const patterns = await loadStopPatterns(context, [patternId]);
+  return resolvePatternStops(patterns, patternId) ?? [];
+}

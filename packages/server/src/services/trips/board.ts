@@ -1,0 +1,59 @@
+// Reads the departures board of one direction.
+
+import {
+  BOARD_LOOKAHEAD_MS,
+  BOARD_LOOKBACK_MS,
+  getBoardInterval,
+  selectBoardTrips,
+  type Board,
+  type Direction,
+  type Trip,
+} from '@vaivem/shared';
+import type { ServiceContext } from '../context';
+import { fetchTrips, selectTrips } from './tripQueries';
+
+interface BoardSnapshot {
+  board: Board;
+  /** The next instant at which a trip enters or leaves the window. */
+  expiresAt: number;
+}
+
+function getExpiryTime(listedTrips: Trip[], enteringTrip?: Trip): number {
+  return listedTrips.reduce(
+    (time, trip) => Math.min(time, getBoardInterval(trip).end + 1),
+    enteringTrip ? getBoardInterval(enteringTrip).start : Infinity
+  );
+}
+
+export async function getBoard(
+  { db, clock }: ServiceContext,
+  direction: Direction
+): Promise<BoardSnapshot> {
+  const now = clock.now().getTime();
+  const windowStart = new Date(now - BOARD_LOOKBACK_MS).toISOString();
+  const windowEnd = new Date(now + BOARD_LOOKAHEAD_MS).toISOString();
+
+  const trips = selectTrips(db)
+    .where('trips.direction', '=', direction)
+    .orderBy('boardTime');
+  const firstAfterWindow = trips.where('boardTime', '>', windowEnd).limit(1);
+  const [windowTrips, [enteringTrip], [nextDeparture]] = await Promise.all([
+    fetchTrips(
+      trips
+        .where('boardTime', '>=', windowStart)
+        .where('boardTime', '<=', windowEnd)
+    ),
+    fetchTrips(firstAfterWindow),
+    fetchTrips(
+      firstAfterWindow
+        .where('cancelledBy', 'is', null)
+        .where('lines.status', '!=', 'suspended')
+    ),
+  ]);
+
+  const items = selectBoardTrips(windowTrips, now);
+  return {
+    board: { items, nextDeparture: nextDeparture ?? null },
+    expiresAt: getExpiryTime(items, enteringTrip),
+  };
+}

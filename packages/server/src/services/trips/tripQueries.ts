@@ -1,0 +1,67 @@
+// The query and conditions that every read of trips is built from.
+
+import { deriveTripStatus, type Trip } from '@vaivem/shared';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../database/schema';
+import type { Clock } from '../../ports';
+import { getTimestamp } from '../context';
+
+interface TripRow extends Omit<Trip, 'status'> {
+  isCancelled: boolean;
+}
+
+type TripQuery = SelectQueryBuilder<
+  Tables,
+  'trips' | 'lines' | 'stopPatterns' | 'stops',
+  TripRow
+>;
+
+/** Includes archived trips. */
+export function selectAllTrips(db: Database): TripQuery {
+  return db
+    .selectFrom('trips')
+    .innerJoin('lines', 'lines.id', 'trips.lineId')
+    .innerJoin('stopPatterns', 'stopPatterns.id', 'trips.stopPatternId')
+    .innerJoin('stops', 'stops.id', 'stopPatterns.lastStopId')
+    .select([
+      'trips.id',
+      'trips.lineId',
+      'lines.code as lineCode',
+      'trips.direction',
+      sql<string>`
+        case trips.direction when 'outbound' then lines.destination
+        else stops.name end
+      `.as('destination'),
+      'trips.scheduledDeparture',
+      'trips.estimatedDeparture',
+      'trips.delayMinutes',
+      'trips.progress',
+      'trips.lastStopSequence',
+      'trips.stopPatternId',
+      'trips.version',
+      sql<boolean>`trips.cancelled_by is not null`.as('isCancelled'),
+    ]);
+}
+
+export function selectTrips(db: Database): TripQuery {
+  return selectAllTrips(db).where('trips.archivedAt', 'is', null);
+}
+
+export async function fetchTrips(query: TripQuery): Promise<Trip[]> {
+  const rows = await query.execute();
+  return rows.map(row => {
+    const { isCancelled, ...trip } = row;
+    return { ...trip, status: deriveTripStatus(row) };
+  });
+}
+
+/**
+ * The only trips that a bulk change may alter. A trip past its estimate can be
+ * on the road although staff have not said so.
+ */
+export function matchUnstartedTrips(clock: Clock): RawBuilder<boolean> {
+  return sql<boolean>`(
+    trips.progress = 'scheduled'
+    and trips.estimated_departure >= ${getTimestamp(clock)}
+  )`;
+}
