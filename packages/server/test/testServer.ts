@@ -1,6 +1,7 @@
 // A real server for tests, with its own database, SMTP catcher and free port.
 
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import supertest from 'supertest';
 import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startMailCatcher } from '../../../dev/server/mailCatcher';
@@ -9,6 +10,7 @@ import { createSmtpMailer } from '../src/adapters/smtpMailer';
 import { readServerSettings } from '../src/config/settings';
 import { findOrCreateUserId, updateUser } from '../src/services/account/users';
 import { createSession } from '../src/services/auth/sessions';
+import { publishChange } from '../src/services/changes';
 import type { ServerDependencies } from '../src/services/context';
 import { createStaffKey } from '../src/services/staff/staffKeys';
 import { startServer } from '../src/startServer';
@@ -100,6 +102,19 @@ export async function startTestServer({
         deviceName,
       });
       return { id, email, token, api: createClient(token) };
+    },
+
+    /** Empties every table but the staff keys and the migration history. */
+    async deleteAllData() {
+      const tables = await context.db.introspection.getTables();
+      const tableNames = tables
+        .filter(
+          ({ schema, name }) => schema === 'public' && name !== 'staff_keys'
+        )
+        .map(({ name }) => sql.table(name));
+      await sql`truncate ${sql.join(tableNames)}`.execute(context.db);
+      await publishChange(context.db, { kind: 'timetable' });
+      await server.instance.changeFeed.flush();
     },
 
     async stop() {

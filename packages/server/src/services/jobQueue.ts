@@ -12,6 +12,8 @@ export interface JobRequest {
   key?: string;
   /** Retries back off exponentially; the default of 25 spans about 3 days. */
   maxAttempts?: number;
+  /** Lower numbers run first; the default is 0. */
+  priority?: number;
 }
 
 export async function enqueueJobs(
@@ -23,6 +25,7 @@ export async function enqueueJobs(
     payload: job.payload,
     job_key: job.key,
     max_attempts: job.maxAttempts,
+    priority: job.priority,
   }));
   await sql`
     select count(*) from graphile_worker.add_jobs(array(

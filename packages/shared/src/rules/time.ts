@@ -35,12 +35,11 @@ export function getWallClock(
     .add(getUtcOffsetMinutes(instant, utcOffsets), 'minute');
 }
 
-/** Calendar days from `now` to `instant`: 0 is today, 1 tomorrow, -1 yesterday. */
-export function getDayDifference(
+/** The operator's calendar day at `instant`, counted from 1970-01-01. */
+export function getDayNumber(
   instant: number,
-  now: number,
   utcOffsets: readonly UtcOffset[]
 ): number {
-  const today = getWallClock(now, utcOffsets).startOf('day');
-  return getWallClock(instant, utcOffsets).startOf('day').diff(today, 'day');
+  const offsetMs = getUtcOffsetMinutes(instant, utcOffsets) * MINUTE_MS;
+  return Math.floor((instant + offsetMs) / DAY_MS);
 }

@@ -1,0 +1,3 @@
+export function BrowserSlipViewer(): null {
+  return null;
+}

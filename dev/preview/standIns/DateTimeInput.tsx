@@ -1,0 +1,3 @@
+export function DateTimeInput(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeafletStopMap(): null {
+  return null;
+}

@@ -1,0 +1,132 @@
+// What a test can do to the phone that runs the app.
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+// Chromium itself logs every failed request; the app's own errors remain.
+const NETWORK_LOG_MESSAGE =
+  /^(Failed to load resource|WebSocket connection to)/;
+
+type Network = 'online' | 'offline' | 'silent' | 'captivePortal';
+
+export class AppDriver {
+  readonly consoleErrors: string[] = [];
+  private network: Network = 'online';
+  private readonly sockets = [];
+
+  constructor(
+    readonly page: Page,
+    private readonly previewUrl: string
+  ) {
+    page.on('pageerror', error =>
+      this.consoleErrors.push(error.stack ?? error.message)
+    );
+    page.on('console', message => {
+      if (
+        message.type() === 'error' &&
+        !NETWORK_LOG_MESSAGE.test(message.text())
+      )
+        this.consoleErrors.push(message.text());
+    });
+  }
+
+  /** Opens the app: signed in when given a passenger, else as a new install. */
+  async open(passenger?: { token: string }) {
+    await this.interceptNetwork();
+    if (passenger) {
+      await this.page.addInitScript(token => {
+        if (
+          window.parent !== window ||
+          localStorage.getItem('vaivem/hasLaunched')
+        )
+          return;
+        localStorage.setItem('vaivem/hasLaunched', 'true');
+        localStorage.setItem('keychain/token', token);
+      }, passenger.token);
+    }
+    await this.page.goto(this.previewUrl);
+  }
+
+  /** Sends the app to the background, kills it and starts it again. */
+  async restart() {
+    await this.setForeground(false);
+    await this.page.reload();
+  }
+
+  async setForeground(isForeground: boolean) {
+    await this.page.evaluate(
+      value => {
+        Object.defineProperty(document, 'visibilityState', {
+          value,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      isForeground ? 'visible' : 'hidden'
+    );
+  }
+
+  /** Affects the API alone, so that the app can still restart. */
+  async setNetwork(network: Network) {
+    this.network = network;
+    if (network === 'offline' || network === 'captivePortal') {
+      await Promise.all(this.sockets.splice(0).map(socket => socket.close()));
+    }
+    await this.page.evaluate(
+      state => {
+        sessionStorage.setItem('connectivity', state);
+        window.dispatchEvent(new Event(state));
+      },
+      network === 'offline' ? 'offline' : 'online'
+    );
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Screens below the top of the stack stay mounted, so text can repeat. */
+  getVisibleText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async expectNoAccessibilityViolations() {
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      .analyze();
+    expect(
+      violations.flatMap(({ id, nodes }) =>
+        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`)
+      )
+    ).toEqual([]);
+  }
+
+  private async interceptNetwork() {
+    await this.page.addInitScript(() => {
+      Object.defineProperty(navigator, 'onLine', {
+        get: () => sessionStorage.getItem('connectivity') !== 'offline',
+      });
+    });
+    await this.page.route('**/api/**', async route => {
+      if (this.network === 'online') await route.fallback();
+      if (this.network === 'offline') await route.abort('internetdisconnected');
+      if (this.network === 'captivePortal')
+        await route.fulfill({
+          contentType: 'text/html',
+          body: '<h1>Wi-Fi login</h1>',
+        });
+    });
+    await this.page.routeWebSocket('**/api/ws', async socket => {
+      if (this.network === 'silent') return;
+      if (this.network !== 'online') return socket.close();
+      this.sockets.push(socket);
+      socket.connectToServer().onMessage(frame => {
+        if (this.network === 'online') socket.send(frame);
+      });
+    });
+  }
+}

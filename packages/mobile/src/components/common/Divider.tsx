@@ -1,0 +1,13 @@
+// The hairline between rows.
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/ThemeContext';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.hairline },
+}));

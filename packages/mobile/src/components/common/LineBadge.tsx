@@ -1,0 +1,64 @@
+// A line's code on the colour that the code always maps to.
+
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { lineBadgeColors, radii, sizes, spacing } from '../../theme/tokens';
+import { Text } from './Text';
+
+const MAX_FULL_SIZE_CODE_LENGTH = 6;
+
+interface LineBadgeProps {
+  code: string;
+  size?: 'small' | 'large';
+}
+
+function getBadgeColor(code: string): string {
+  const { backgrounds } = lineBadgeColors;
+  let hash = 0;
+  for (const character of code)
+    hash = (hash * 31 + character.charCodeAt(0)) % 9973;
+  return backgrounds[hash % backgrounds.length] ?? backgrounds[0];
+}
+
+export function LineBadge({
+  code,
+  size = 'small',
+}: LineBadgeProps): ReactElement {
+  const isLongCode = code.length > MAX_FULL_SIZE_CODE_LENGTH;
+  return (
+    <View
+      style={[
+        styles.badge,
+        styles[size],
+        { backgroundColor: getBadgeColor(code) },
+      ]}
+    >
+      <Text variant="mono" style={[styles.code, isLongCode && styles.longCode]}>
+        {code}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+  },
+  small: {
+    minWidth: 28,
+    maxWidth: '100%',
+    paddingVertical: 2,
+    borderRadius: radii.sm,
+  },
+  large: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    maxWidth: '34%',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  code: { maxWidth: '100%', color: lineBadgeColors.text, textAlign: 'center' },
+  longCode: { fontSize: 12, lineHeight: 17 },
+});

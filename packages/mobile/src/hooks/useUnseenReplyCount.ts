@@ -1,0 +1,3 @@
+export function useUnseenReplyCount(): number {
+  return 0;
+}

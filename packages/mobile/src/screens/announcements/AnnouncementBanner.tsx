@@ -1,0 +1,3 @@
+export function AnnouncementBanner(): null {
+  return null;
+}

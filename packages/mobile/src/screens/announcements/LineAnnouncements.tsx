@@ -1,0 +1,3 @@
+export function LineAnnouncements(_props: { lineId: string }): null {
+  return null;
+}

@@ -1,0 +1,125 @@
+// One session's server responses: TanStack Query in memory, backed by the
+// response archive so that screens open at once and offline.
+
+import { SECOND_MS } from '@vaivem/shared';
+import {
+  hashKey,
+  QueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { ApiClient } from './apiClient';
+import { isPermanentError } from './apiErrors';
+import type { Resource, ResourceKey } from './resource';
+import type { ArchivedResponse, ResponseArchive } from './responseArchive';
+import { VersionRegistry } from './versionRegistry';
+
+const STALE_TIME_MS = 30 * SECOND_MS;
+const RETRY_INTERVAL_MS = 15 * SECOND_MS;
+
+export class ResourceCache {
+  readonly versions = new VersionRegistry();
+  readonly queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        // The phone's own opinion of its connection is unreliable on a weak signal.
+        networkMode: 'always',
+        // The first failure must show the banner; `refetchInterval` retries.
+        retry: false,
+        refetchOnWindowFocus: false,
+        staleTime: STALE_TIME_MS,
+      },
+    },
+  });
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly archive: ResponseArchive
+  ) {
+    this.queryClient.getQueryCache().subscribe(event => {
+      if (event.type !== 'updated' || event.action.type !== 'success') return;
+      const { queryHash, state } = event.query;
+      archive.scheduleWrite(queryHash, {
+        data: state.data,
+        updatedAt: state.dataUpdatedAt,
+      });
+    });
+  }
+
+  getQueryOptions<Data>(resource: Resource<Data>): UseQueryOptions<Data> {
+    let archivedResponse: ArchivedResponse<Data> | undefined;
+    return {
+      queryKey: resource.key,
+      queryFn: () =>
+        resource.fetch({
+          api: this.api,
+          versions: this.versions,
+          cachedData: this.getData(resource),
+        }),
+      initialData: () => {
+        archivedResponse = this.archive.readResponse(
+          hashKey(resource.key),
+          resource.schema
+        );
+        return archivedResponse?.data;
+      },
+      initialDataUpdatedAt: () => archivedResponse?.updatedAt,
+      refetchInterval: ({ state: { error } }) =>
+        error && !isPermanentError(error)
+          ? RETRY_INTERVAL_MS
+          : resource.refetchIntervalMs,
+    };
+  }
+
+  getData<Data>(resource: Resource<Data>): Data | undefined {
+    const options = this.queryClient.defaultQueryOptions(
+      this.getQueryOptions(resource)
+    );
+    return this.queryClient.getQueryCache().build(this.queryClient, options)
+      .state.data;
+  }
+
+  /** Stores a write's response. An older GET still in flight is discarded. */
+  setData<Data>(resource: Resource<Data>, data: Data): void {
+    void this.queryClient.cancelQueries({
+      queryKey: resource.key,
+      exact: true,
+    });
+    this.queryClient.setQueryData(resource.key, data);
+  }
+
+  /**
+   * Patches each response in memory whose key starts with `keyPrefix`. A patch
+   * does not advance "Last updated", since the rest of the response may be old.
+   */
+  patchData<Data>(keyPrefix: ResourceKey, patch: (data: Data) => Data): void {
+    for (const { queryKey, state } of this.queryClient
+      .getQueryCache()
+      .findAll({ queryKey: keyPrefix })) {
+      if (state.data === undefined) continue;
+      const { isInvalidated, dataUpdatedAt } = state;
+      this.queryClient.setQueryData(queryKey, patch(state.data as Data), {
+        updatedAt: dataUpdatedAt,
+      });
+      // setQueryData clears the flag, but the pending refetch is still needed.
+      if (isInvalidated) void this.invalidate(queryKey);
+    }
+  }
+
+  /** Refetches what is on screen and marks the rest stale; all by default. */
+  async invalidate(keyPrefix: ResourceKey = []): Promise<void> {
+    const queries = this.queryClient
+      .getQueryCache()
+      .findAll({ queryKey: keyPrefix });
+    await Promise.all(
+      queries.map(async query => {
+        // A response in flight may predate the change, but on a weak signal it
+        // is too valuable to cancel: let it arrive, then fetch again.
+        await query.promise?.catch(() => {});
+        await this.queryClient.invalidateQueries(
+          { predicate: candidate => candidate === query },
+          { cancelRefetch: false }
+        );
+      })
+    );
+  }
+}
