@@ -1,0 +1,31 @@
+// Publishes announcements for the server's tests and the browser's.
+
+import { randomUUID } from 'node:crypto';
+import type { Announcement, PublishAnnouncementRequest } from '@vaivem/shared';
+import { sql } from 'kysely';
+import type { TestServer } from './testServer';
+
+export async function publishTestAnnouncement(
+  server: TestServer,
+  overrides: Partial<PublishAnnouncementRequest> = {}
+): Promise<Announcement> {
+  const response = await server.staff
+    .post('/staff/announcements')
+    .send({
+      category: 'general',
+      title: `Notice ${randomUUID().slice(0, 8)}`,
+      body: 'The usual timetable applies.',
+      lineIds: [],
+      ...overrides,
+    })
+    .expect(201);
+  return response.body;
+}
+
+/** Counts the jobs that are running or have yet to make their first attempt. */
+export async function countActiveJobs({ context }: TestServer) {
+  const { rows } = await sql`
+    select from graphile_worker.jobs where attempts = 0 or locked_at is not null
+  `.execute(context.db);
+  return rows.length;
+}
