@@ -154,6 +154,8 @@ export const createTripRequestSchema = z.object({
   lineId: idSchema,
   direction: directionSchema,
   scheduledDeparture: instantSchema,
+  /** Published for the line in the same transaction. */
+  announcement: announcementContentSchema.optional(),
 });
 export type CreateTripRequest = z.infer<typeof createTripRequestSchema>;
 

@@ -10,6 +10,7 @@ import { publishChange } from '../changes';
 import type { ServiceContext } from '../context';
 import {
   archiveTimetable,
+  clearDirection,
   createEmptyTimetable,
   createStopPattern,
   type DirectionTimetable,
@@ -82,9 +83,7 @@ function replaceStops(
   stored: DirectionTimetable,
   requestStops: RequestStops
 ): DirectionTimetable {
-  if (requestStops.length === 0) {
-    return { ...stored, defaultPattern: null, schedules: [] };
-  }
+  if (requestStops.length === 0) return clearDirection(stored);
   const patternInput = convertToPatternInput(requestStops);
   const { stops, getPattern } = resolveStops(stored, {
     defaultPattern: patternInput,

@@ -1,6 +1,7 @@
 // Expands the schedules into the temporary table `expected_trips`: the trips
-// that the timetable defines from today to the end of the horizon.
+// that the timetable defines from yesterday to the end of the horizon.
 
+import { MAX_DELAY_MINUTES } from '@vaivem/shared';
 import { sql } from 'kysely';
 import type { ServiceContext } from '../context';
 import { getOperatorNow } from '../operator/operatorTime';
@@ -14,10 +15,15 @@ export async function runWithExpectedTrips<Result>(
 ): Promise<Result> {
   const { db } = context;
   const today = getOperatorNow(context).startOf('day');
+  // A delay can carry one of yesterday's trips into today.
+  const earliestDeparture = today.minus({ minutes: MAX_DELAY_MINUTES });
   await sql`
     create temporary table expected_trips as
     select schedules.id as schedule_id, days.date as service_date,
-      line_id, direction, stop_pattern_id, scheduled_departure
+      line_id, direction, stop_pattern_id, scheduled_departure,
+      days.date < ${today.toISODate()}
+        and scheduled_departure + make_interval(mins => duration_minutes)
+          < ${today.toJSDate()} as ends_before_today
     from schedules
     join calendars on calendars.id = calendar_id
     join stop_patterns on stop_patterns.id = stop_pattern_id
@@ -35,11 +41,7 @@ export async function runWithExpectedTrips<Result>(
     ) as departure (scheduled_departure)
     where line_id = any(${lineIds})
       and archived_at is null
-      and (
-        days.date >= ${today.toISODate()}
-        or scheduled_departure + make_interval(mins => duration_minutes)
-          >= ${today.toJSDate()}
-      )
+      and scheduled_departure >= ${earliestDeparture.toJSDate()}
       and not exists (
         select from days_without_service as closed
         where closed.service_date = days.date

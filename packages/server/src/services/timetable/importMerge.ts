@@ -3,6 +3,7 @@
 import type { Direction } from '@vaivem/shared';
 import { memoize } from './collections';
 import {
+  clearDirection,
   createCalendar,
   createContentId,
   type DirectionTimetable,
@@ -50,6 +51,9 @@ function mergeDirection(
   const stored = line[direction];
   const defaultPattern = input.defaultPatterns[direction];
   if (!defaultPattern) return { timetable: stored, isMainService: false };
+  if (defaultPattern.stops.length === 0) {
+    return { timetable: clearDirection(stored), isMainService: true };
+  }
 
   const scheduleInputs = input.schedules.filter(
     schedule => schedule.direction === direction

@@ -89,12 +89,18 @@ export function createEmptyTimetable(code: string): LineTimetable {
   };
 }
 
+export function clearDirection({
+  stops,
+}: DirectionTimetable): DirectionTimetable {
+  return { stops, defaultPattern: null, schedules: [] };
+}
+
 export function archiveTimetable(line: LineTimetable): LineTimetable {
   return {
     ...line,
     isArchived: true,
-    outbound: { ...line.outbound, defaultPattern: null, schedules: [] },
-    return: { ...line.return, defaultPattern: null, schedules: [] },
+    outbound: clearDirection(line.outbound),
+    return: clearDirection(line.return),
   };
 }
 

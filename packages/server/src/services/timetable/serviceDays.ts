@@ -5,8 +5,8 @@ import type { ServiceContext } from '../context';
 import { getOperatorNow } from '../operator/operatorTime';
 
 const HORIZON_DAY_COUNT = 14;
-// A departure can be later than 24:00, so earlier dates still run today.
-const LOOKBACK_DAY_COUNT = 2;
+// Departures past 24:00 and delays carry earlier dates' trips into today.
+const LOOKBACK_DAY_COUNT = 3;
 
 interface ServiceDay {
   date: string;

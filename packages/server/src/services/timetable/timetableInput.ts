@@ -50,7 +50,10 @@ export interface LineInput {
   name: string;
   destination: string;
   itinerarySummary: string;
-  /** Null for a direction that the source does not describe. */
+  /**
+   * Null leaves the stored direction untouched. A pattern without stops says
+   * that the line does not run in that direction.
+   */
   defaultPatterns: Record<Direction, StopPatternInput | null>;
   schedules: ScheduleInput[];
 }

@@ -53,7 +53,8 @@ async function reassignTrips(
       full join (
         select * from trips
         where line_id = any(${lineIds}) and schedule_id is not null
-          and service_date >= (select min(service_date) from expected_trips)
+          and scheduled_departure
+            > (select min(service_date) - 1 from expected_trips)
       ) as trips on ${IS_SAME_TRIP}
       where trips.id is null or expected.schedule_id is null
     ), pairs as (
@@ -165,16 +166,15 @@ async function insertMissingTrips({
     select schedule_id, service_date, line_id, direction,
       stop_pattern_id, scheduled_departure
     from expected_trips as expected
-    where not exists (select from trips where ${IS_SAME_TRIP})
+    where not ends_before_today
+      and not exists (select from trips where ${IS_SAME_TRIP})
       and (
         scheduled_departure >= ${getTimestamp(clock)}
-        or (line_id, direction, service_date) not in (
-          select line_id, direction, service_date from trips
-          where schedule_id is not null and service_date in (
-            select service_date from expected_trips
-            where scheduled_departure < ${getTimestamp(clock)}
-          )
-          group by line_id, direction, service_date
+        or not exists (
+          select from trips
+          where line_id = expected.line_id and direction = expected.direction
+            and schedule_id is not null and service_date = expected.service_date
+            and scheduled_departure > expected.service_date - 1
         )
       )
     order by scheduled_departure

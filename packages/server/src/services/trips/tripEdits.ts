@@ -2,11 +2,13 @@
 
 import { isDeepStrictEqual } from 'node:util';
 import type {
+  AnnouncementCategory,
   CreateTripRequest,
   Trip,
   UpdateTripRequest,
 } from '@vaivem/shared';
 import { DateTime } from 'luxon';
+import { publishAnnouncement } from '../announcements/announcements';
 import { publishChange } from '../changes';
 import { runInTransaction, type ServiceContext } from '../context';
 import { ConflictError, InvalidInputError, NotFoundError } from '../errors';
@@ -14,10 +16,24 @@ import { DEFAULT_PATTERN_COLUMNS, getLine } from '../lines/lines';
 import { getTrip } from './trips';
 import { applyTripEdit } from './tripState';
 
+async function announceTrip(
+  context: ServiceContext,
+  trip: Trip,
+  category: AnnouncementCategory,
+  content: UpdateTripRequest['announcement']
+): Promise<void> {
+  if (!content) return;
+  await publishAnnouncement(context, {
+    ...content,
+    category,
+    lineIds: [trip.lineId],
+  });
+}
+
 /** Adds a single trip on the line's default stop list. */
 export function createTrip(
   context: ServiceContext,
-  { lineId, direction, scheduledDeparture }: CreateTripRequest
+  { lineId, direction, scheduledDeparture, announcement }: CreateTripRequest
 ): Promise<Trip> {
   return runInTransaction(context, async transaction => {
     const { db, operator } = transaction;
@@ -50,7 +66,9 @@ export function createTrip(
       .returning('id')
       .executeTakeFirstOrThrow();
     await publishChange(db, { kind: 'trip', ids: [id] });
-    return getTrip(transaction, id);
+    const trip = await getTrip(transaction, id);
+    await announceTrip(transaction, trip, 'general', announcement);
+    return trip;
   });
 }
 
@@ -111,6 +129,7 @@ export function updateTrip(
   return runInTransaction(context, async transaction => {
     await storeTripEdit(transaction, tripId, request);
     const trip = await getTrip(transaction, tripId);
+    await announceTrip(transaction, trip, 'delay', request.announcement);
     return trip;
   });
 }

@@ -1,6 +1,11 @@
 // The query and conditions that every read of trips is built from.
 
-import { deriveTripStatus, type Trip } from '@vaivem/shared';
+import {
+  deriveTripStatus,
+  MAX_DELAY_MINUTES,
+  MINUTE_MS,
+  type Trip,
+} from '@vaivem/shared';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../database/schema';
 import type { Clock } from '../../ports';
@@ -60,8 +65,10 @@ export async function fetchTrips(query: TripQuery): Promise<Trip[]> {
  * on the road although staff have not said so.
  */
 export function matchUnstartedTrips(clock: Clock): RawBuilder<boolean> {
+  const indexLowerBound = getTimestamp(clock, -MAX_DELAY_MINUTES * MINUTE_MS);
   return sql<boolean>`(
     trips.progress = 'scheduled'
     and trips.estimated_departure >= ${getTimestamp(clock)}
+    and trips.scheduled_departure >= ${indexLowerBound}
   )`;
 }

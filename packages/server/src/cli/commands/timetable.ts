@@ -1,7 +1,0 @@
-import type { Command } from 'commander';
-import type { CommandRunner } from '../commandRunner';
-
-export function addTimetableCommands(
-  _program: Command,
-  _runner: CommandRunner
-): void {}
