@@ -1,1 +1,55 @@
-export function useTimetableSync(): void {}
+// Applies live timetable events to the cache, and fetches ahead what the
+// passenger will need without a signal.
+
+import { directionSchema } from '@vaivem/shared';
+import { useEffect } from 'react';
+import { useSession } from '../context/AppContext';
+import { favoritesResource } from '../services/favorites';
+import { applyLineUpdate, getLineStopsResource } from '../services/lines';
+import {
+  applyTripUpdates,
+  getBoardResource,
+  getLineScheduleResource,
+} from '../services/trips';
+import { useFollowedLineIds } from './useFollowedLineIds';
+import { useResources } from './useResources';
+import { useServerEvent } from './useServerEvent';
+
+const DIRECTIONS = directionSchema.options;
+
+export function useTimetableSync(): void {
+  const { cache, socket } = useSession();
+  const lineIds = useFollowedLineIds();
+
+  useResources(DIRECTIONS.map(getBoardResource));
+  useResources(
+    DIRECTIONS.flatMap(direction =>
+      lineIds.map(lineId => getLineScheduleResource(lineId, direction))
+    )
+  );
+  useResources(
+    DIRECTIONS.flatMap(direction =>
+      lineIds.map(lineId => getLineStopsResource(lineId, direction))
+    )
+  );
+
+  // A frame's trips are applied together, so that the board is patched once.
+  useEffect(
+    () =>
+      socket.subscribe(events => {
+        applyTripUpdates(
+          cache,
+          events.flatMap(event =>
+            event.type === 'trip.updated' ? event.data : []
+          )
+        );
+      }),
+    [cache, socket]
+  );
+
+  useServerEvent(event => {
+    if (event.type === 'line.updated') applyLineUpdate(cache, event.data);
+    if (event.type === 'account.updated' && event.data.resource === 'favorites')
+      void cache.invalidate(favoritesResource.key);
+  });
+}

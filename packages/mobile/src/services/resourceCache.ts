@@ -78,6 +78,13 @@ export class ResourceCache {
       .state.data;
   }
 
+  /** Each response in memory whose key starts with `keyPrefix`. */
+  listData<Data>(keyPrefix: ResourceKey): Data[] {
+    return this.queryClient
+      .getQueriesData<Data>({ queryKey: keyPrefix })
+      .flatMap(([, data]) => (data === undefined ? [] : [data]));
+  }
+
   /** Stores a write's response. An older GET still in flight is discarded. */
   setData<Data>(resource: Resource<Data>, data: Data): void {
     void this.queryClient.cancelQueries({
