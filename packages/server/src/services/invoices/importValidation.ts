@@ -12,8 +12,10 @@ import { listInvoicesByReference } from './invoiceQueries';
 import { findIdentityConflicts } from './invoiceTerms';
 
 export interface InvoiceImportRow extends InvoiceInput {
-  /** The row's number in the sheet, for messages. */
+  /** Identifies the row in problems and outcomes. */
   rowNumber: number;
+  /** Where staff find the row, such as `sheet "Jan", row 5`. */
+  location: string;
   status: PaymentStatus;
 }
 
@@ -45,17 +47,17 @@ function findDuplicateReferences(
   rows: readonly InvoiceImportRow[]
 ): InvoiceImportProblem[] {
   const problems: InvoiceImportProblem[] = [];
-  const firstRowNumbers = new Map<string, number>();
-  for (const { reference, rowNumber } of rows) {
-    const firstRowNumber = firstRowNumbers.get(reference);
-    if (firstRowNumber === undefined) {
-      firstRowNumbers.set(reference, rowNumber);
+  const firstLocations = new Map<string, string>();
+  for (const { reference, rowNumber, location } of rows) {
+    const firstLocation = firstLocations.get(reference);
+    if (firstLocation === undefined) {
+      firstLocations.set(reference, location);
       continue;
     }
     problems.push({
       rowNumber,
       field: 'reference',
-      message: `Row ${firstRowNumber} has the same reference, ${reference}.`,
+      message: `The reference ${reference} is also in ${firstLocation}.`,
     });
   }
   return problems;

@@ -22,6 +22,7 @@ function buildRow(
   return {
     ...buildInvoiceInput(server),
     rowNumber: 2,
+    location: 'row 2',
     status: 'open',
     ...overrides,
   };
