@@ -8,6 +8,8 @@ import {
   updateUserRequestSchema,
   userSchema,
 } from '@vaivem/shared';
+import { requestDataExport } from '../services/account/dataExport';
+import { deleteAccount } from '../services/account/deletion';
 import {
   getPreferences,
   updatePreferences,
@@ -36,6 +38,19 @@ export const accountRoutes: Route[] = [
     response: userSchema,
     handle: ({ context, session, body }) =>
       updateUser(context, session.userId, body),
+  }),
+  definePassengerRoute({
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account',
+    handle: ({ context, session }) => deleteAccount(context, session.userId),
+  }),
+  definePassengerRoute({
+    method: 'post',
+    path: '/me/export',
+    summary: "Queue an e-mail with a JSON copy of the passenger's data",
+    handle: ({ context, session }) =>
+      requestDataExport(context, session.userId),
   }),
   definePassengerRoute({
     method: 'get',

@@ -1,3 +1,104 @@
-import type { Route } from './defineRoute';
+// The public web pages that the app stores ask for.
 
-export const pageRoutes: Route[] = [];
+import { emailSchema, languageSchema, type Language } from '@vaivem/shared';
+import type { Response } from 'express';
+import { z } from 'zod';
+import type { ServerContext } from '../services/context';
+import {
+  submitCodeForm,
+  submitEmailForm,
+} from '../services/pages/deletionForms';
+import {
+  renderDeletionPage,
+  type DeletionError,
+  type DeletionState,
+} from '../services/pages/deletionPage';
+import { renderPrivacyPage } from '../services/pages/privacyPage';
+import { definePublicRoute, type Route } from './defineRoute';
+
+const PAGE_CONTRACT = {
+  query: z.object({ language: languageSchema.optional() }),
+  response: z.string(),
+  responseMediaType: 'text/html',
+};
+
+const STATUS_BY_ERROR: Record<DeletionError, number> = {
+  invalidEmail: 400,
+  invalidCode: 400,
+  rateLimited: 429,
+  mailUnavailable: 503,
+};
+
+interface PageInput {
+  context: ServerContext;
+  query: { language?: Language };
+  httpResponse: Response;
+}
+
+/** The `language` parameter, else the browser's preference. */
+function selectLanguage({ query, httpResponse }: PageInput): Language {
+  if (query.language) return query.language;
+  return httpResponse.req.acceptsLanguages('en', 'pt') === 'pt'
+    ? 'pt-BR'
+    : 'en';
+}
+
+function respondWithDeletionPage(
+  input: PageInput,
+  state: DeletionState
+): string {
+  if ('error' in state && state.error) {
+    input.httpResponse.status(STATUS_BY_ERROR[state.error]);
+  }
+  return renderDeletionPage(
+    state,
+    selectLanguage(input),
+    input.context.operator.name
+  );
+}
+
+export const pageRoutes: Route[] = [
+  definePublicRoute({
+    ...PAGE_CONTRACT,
+    method: 'get',
+    path: '/privacy',
+    summary: 'Get the privacy page',
+    handle: input =>
+      renderPrivacyPage(selectLanguage(input), input.context.operator.name),
+  }),
+  definePublicRoute({
+    ...PAGE_CONTRACT,
+    method: 'get',
+    path: '/delete-account',
+    summary: 'Get the account deletion page',
+    handle: input =>
+      respondWithDeletionPage(input, { step: 'email', email: '' }),
+  }),
+  definePublicRoute({
+    ...PAGE_CONTRACT,
+    method: 'post',
+    path: '/delete-account',
+    summary: 'E-mail a one-time deletion code',
+    // The page itself reports a malformed address.
+    body: z.object({ email: z.string() }),
+    bodyFormat: 'form',
+    async handle(input) {
+      const form = { ...input.body, language: selectLanguage(input) };
+      const state = await submitEmailForm(input.context, form, input.ipAddress);
+      return respondWithDeletionPage(input, state);
+    },
+  }),
+  definePublicRoute({
+    ...PAGE_CONTRACT,
+    method: 'post',
+    path: '/confirm-deletion',
+    summary: 'Delete the account with an e-mailed code',
+    body: z.object({ email: emailSchema, code: z.string().trim() }),
+    bodyFormat: 'form',
+    async handle(input) {
+      const { context, body, ipAddress } = input;
+      const state = await submitCodeForm(context, body, ipAddress);
+      return respondWithDeletionPage(input, state);
+    },
+  }),
+];

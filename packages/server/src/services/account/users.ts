@@ -63,6 +63,17 @@ export async function getUser(
   };
 }
 
+export function findUserByEmail(
+  { db }: ServiceContext,
+  email: string
+): Promise<Pick<User, 'id' | 'language'> | undefined> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'language'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
 export async function findOrCreateUserId(
   { db, clock }: ServiceContext,
   email: string,

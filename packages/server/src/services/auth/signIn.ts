@@ -7,7 +7,7 @@ import type {
   SendCodeRequest,
   VerifyCodeRequest,
 } from '@vaivem/shared';
-import { findOrCreateUserId, getUser } from '../account/users';
+import { findOrCreateUserId, findUserByEmail, getUser } from '../account/users';
 import { runInTransaction, type ServerContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { redeemEmailCode, sendEmailCode } from './emailCodes';
@@ -26,11 +26,7 @@ export async function sendSignInCode(
   request: SendCodeRequest,
   ipAddress: string
 ): Promise<void> {
-  const user = await context.db
-    .selectFrom('users')
-    .select('language')
-    .where('email', '=', request.email)
-    .executeTakeFirst();
+  const user = await findUserByEmail(context, request.email);
   const language = request.language ?? user?.language ?? DEFAULT_LANGUAGE;
   await sendEmailCode(
     context,
