@@ -1,7 +1,7 @@
 // Builds and reports incidents for tests.
 
 import { randomUUID } from 'node:crypto';
-import type { CreateIncidentRequest, IncidentDetail } from '@vaivem/shared';
+import type { CreateIncidentRequest, Incident } from '@vaivem/shared';
 import type { TestPassenger } from './testServer';
 
 export function buildIncidentRequest(
@@ -22,7 +22,7 @@ export async function createTestIncident(
   passenger: TestPassenger,
   line: { id: string },
   overrides?: Partial<CreateIncidentRequest>
-): Promise<IncidentDetail> {
+): Promise<Incident> {
   const response = await passenger.api
     .post('/incidents')
     .send(buildIncidentRequest(line, overrides))

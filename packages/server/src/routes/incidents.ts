@@ -3,10 +3,9 @@
 import {
   createIncidentReplyRequestSchema,
   createIncidentRequestSchema,
+  cursorQuerySchema,
   idParamsSchema,
-  incidentDetailSchema,
   incidentPageSchema,
-  incidentQuerySchema,
   incidentReplyListSchema,
   incidentReplySchema,
   incidentSchema,
@@ -29,7 +28,7 @@ export const incidentRoutes: Route[] = [
     path: '/incidents',
     summary: 'Report an incident; at most 10 per rolling hour',
     body: createIncidentRequestSchema,
-    response: incidentDetailSchema,
+    response: incidentSchema,
     status: 201,
     handle: ({ context, session, body }) =>
       createIncident(context, session.userId, body),
@@ -38,17 +37,17 @@ export const incidentRoutes: Route[] = [
     method: 'get',
     path: '/incidents',
     summary: "List the passenger's incidents, newest first",
-    query: incidentQuerySchema,
+    query: cursorQuerySchema,
     response: incidentPageSchema,
     handle: ({ context, session, query }) =>
-      listIncidents(context, session.userId, query),
+      listIncidents(context, session.userId, query.cursor),
   }),
   definePassengerRoute({
     method: 'get',
     path: '/incidents/:id',
     summary: 'Get an incident with its timeline',
     params: idParamsSchema,
-    response: incidentDetailSchema,
+    response: incidentSchema,
     handle: ({ context, session, params }) =>
       getIncident(context, session.userId, params.id),
   }),
@@ -92,7 +91,7 @@ export const incidentRoutes: Route[] = [
     path: '/incidents/:id/close',
     summary: 'Close an incident; this is final',
     params: idParamsSchema,
-    response: incidentDetailSchema,
+    response: incidentSchema,
     handle: async ({ context, session: { userId }, params: { id } }) => {
       await setIncidentState(context, getPassengerActor(userId), id, 'closed');
       return getIncident(context, userId, id);

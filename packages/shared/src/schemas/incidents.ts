@@ -41,45 +41,6 @@ export type IncidentState = z.infer<typeof incidentStateSchema>;
 const authorRoleSchema = z.enum(['operator', 'passenger']);
 export type AuthorRole = z.infer<typeof authorRoleSchema>;
 
-export const incidentSchema = z.object({
-  id: idSchema,
-  /** Null once the author's account is deleted. */
-  userId: idSchema.nullable(),
-  type: incidentTypeSchema,
-  severity: incidentSeveritySchema,
-  description: z.string(),
-  lineIds: z.array(idSchema),
-  /** In the order of `lineIds`, archived lines included. */
-  lineCodes: z.array(z.string()),
-  tripId: idSchema.nullable(),
-  occurredAt: instantSchema,
-  state: incidentStateSchema,
-  /** The passenger has not opened the operator's latest reply. */
-  hasUnseenReply: z.boolean(),
-  createdAt: instantSchema,
-  version: versionSchema,
-});
-export type Incident = z.infer<typeof incidentSchema>;
-
-/** `open` selects the states open, in_review and answered. */
-const incidentFilterSchema = z.enum(['all', 'open']);
-export type IncidentFilter = z.infer<typeof incidentFilterSchema>;
-
-export const incidentQuerySchema = z.object({
-  filter: incidentFilterSchema.default('all'),
-  cursor: cursorSchema,
-});
-export type IncidentQuery = z.infer<typeof incidentQuerySchema>;
-
-/** The counts cover all of the passenger's incidents, whatever the filter. */
-export const incidentPageSchema = z.object({
-  items: z.array(incidentSchema),
-  nextCursor: cursorSchema,
-  openCount: z.int().nonnegative(),
-  unseenCount: z.int().nonnegative(),
-});
-export type IncidentPage = z.infer<typeof incidentPageSchema>;
-
 export const incidentReplySchema = z.object({
   id: idSchema,
   incidentId: idSchema,
@@ -112,12 +73,38 @@ export const incidentTripSchema = z.object({
 });
 export type IncidentTrip = z.infer<typeof incidentTripSchema>;
 
-export const incidentDetailSchema = incidentSchema.extend({
+/** Complete in lists and events too, so the app can open any of them offline. */
+export const incidentSchema = z.object({
+  id: idSchema,
+  /** Null once the author's account is deleted. */
+  userId: idSchema.nullable(),
+  type: incidentTypeSchema,
+  severity: incidentSeveritySchema,
+  description: z.string(),
+  lineIds: z.array(idSchema),
+  /** In the order of `lineIds`, archived lines included. */
+  lineCodes: z.array(z.string()),
+  tripId: idSchema.nullable(),
   trip: incidentTripSchema.nullable(),
+  occurredAt: instantSchema,
+  state: incidentStateSchema,
+  /** The passenger has not opened the operator's latest reply. */
+  hasUnseenReply: z.boolean(),
   /** Oldest first. */
   timeline: z.array(incidentTimelineEntrySchema),
+  createdAt: instantSchema,
+  version: versionSchema,
 });
-export type IncidentDetail = z.infer<typeof incidentDetailSchema>;
+export type Incident = z.infer<typeof incidentSchema>;
+
+/** The counts cover all of the passenger's incidents, not only this page. */
+export const incidentPageSchema = z.object({
+  items: z.array(incidentSchema),
+  nextCursor: cursorSchema,
+  openCount: z.int().nonnegative(),
+  unseenCount: z.int().nonnegative(),
+});
+export type IncidentPage = z.infer<typeof incidentPageSchema>;
 
 export const createIncidentRequestSchema = z.object({
   /** An idempotency key: a replay returns the stored incident. */
@@ -145,7 +132,7 @@ export const markIncidentSeenRequestSchema = z.object({
   version: versionSchema,
 });
 
-const staffIncidentFields = {
+export const staffIncidentSchema = incidentSchema.extend({
   passenger: z
     .object({
       name: z.string(),
@@ -155,14 +142,8 @@ const staffIncidentFields = {
     .nullable(),
   /** The incident is not closed, and the passenger wrote last. */
   isAwaitingReply: z.boolean(),
-};
-
-const staffIncidentSchema = incidentSchema.extend(staffIncidentFields);
+});
 export type StaffIncident = z.infer<typeof staffIncidentSchema>;
-
-export const staffIncidentDetailSchema =
-  incidentDetailSchema.extend(staffIncidentFields);
-export type StaffIncidentDetail = z.infer<typeof staffIncidentDetailSchema>;
 
 export const staffIncidentPageSchema = z.object({
   items: z.array(staffIncidentSchema),
@@ -170,9 +151,8 @@ export const staffIncidentPageSchema = z.object({
 });
 
 export const staffIncidentQuerySchema = z.object({
-  filter: z
-    .enum([...incidentFilterSchema.options, 'awaiting_reply'])
-    .default('all'),
+  /** `open` selects the states open, in_review and answered. */
+  filter: z.enum(['all', 'open', 'awaiting_reply']).default('all'),
   state: incidentStateSchema.optional(),
   severity: incidentSeveritySchema.optional(),
   lineId: idSchema.optional(),

@@ -1,10 +1,6 @@
 // Formats incidents for the terminal.
 
-import type {
-  IncidentTimelineEntry,
-  StaffIncident,
-  StaffIncidentDetail,
-} from '@vaivem/shared';
+import type { IncidentTimelineEntry, StaffIncident } from '@vaivem/shared';
 import type { Page } from '../../services/pagination';
 import type { CommandRunner } from '../commandRunner';
 import { formatTable } from '../terminal';
@@ -65,7 +61,7 @@ function formatTimelineEntry(
 
 export function formatIncidentDetail(
   runner: CommandRunner,
-  incident: StaffIncidentDetail
+  incident: StaffIncident
 ): string {
   const { passenger, trip } = incident;
   const passengerText = passenger

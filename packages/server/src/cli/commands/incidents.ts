@@ -3,7 +3,7 @@
 import {
   createIncidentReplyRequestSchema,
   staffIncidentQuerySchema,
-  type StaffIncidentDetail,
+  type StaffIncident,
 } from '@vaivem/shared';
 import type { Command } from 'commander';
 import { z } from 'zod';
@@ -65,7 +65,7 @@ async function resolveIdArgument(
   return resolveIncidentId(await runner.getContext(), idPrefix);
 }
 
-function formatOutcome({ id, state }: StaffIncidentDetail): string {
+function formatOutcome({ id, state }: StaffIncident): string {
   return `Incident ${formatShortId(id)} is ${state}.`;
 }
 

@@ -5,13 +5,17 @@ import {
   OPERATOR_ACTOR,
   selectIncidents,
 } from '../../services/incidents/incidentQueries';
-import { selectReplies } from '../../services/incidents/timeline';
+import {
+  attachRelations,
+  selectReplies,
+} from '../../services/incidents/relations';
 import type { EventLoader } from './eventLoader';
 
 export const loadIncidentEvents: EventLoader = async ({ db }, ids) => {
-  const incidents = await selectIncidents(db, OPERATOR_ACTOR)
+  const rows = await selectIncidents(db, OPERATOR_ACTOR)
     .where('id', '=', matchAny(ids))
     .execute();
+  const incidents = await attachRelations(db, rows);
   return {
     privateEvents: incidents.flatMap(data =>
       data.userId === null

@@ -4,9 +4,9 @@ import {
   createIncidentReplyRequestSchema,
   idParamsSchema,
   incidentReplySchema,
-  staffIncidentDetailSchema,
   staffIncidentPageSchema,
   staffIncidentQuerySchema,
+  staffIncidentSchema,
   updateIncidentRequestSchema,
 } from '@vaivem/shared';
 import { OPERATOR_ACTOR } from '../../services/incidents/incidentQueries';
@@ -32,7 +32,7 @@ export const staffIncidentRoutes: Route[] = [
     path: '/staff/incidents/:id',
     summary: 'Get an incident with its passenger and timeline',
     params: idParamsSchema,
-    response: staffIncidentDetailSchema,
+    response: staffIncidentSchema,
     handle: ({ context, params }) => getStaffIncident(context, params.id),
   }),
   defineStaffRoute({
@@ -41,7 +41,7 @@ export const staffIncidentRoutes: Route[] = [
     summary: 'Put an incident in review, or close it',
     params: idParamsSchema,
     body: updateIncidentRequestSchema,
-    response: staffIncidentDetailSchema,
+    response: staffIncidentSchema,
     getAuditDetails: body => body,
     handle: async ({ context, params, body }) => {
       await setIncidentState(context, OPERATOR_ACTOR, params.id, body.state);

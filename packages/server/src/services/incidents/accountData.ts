@@ -1,26 +1,21 @@
 // A passenger's incidents in the data export and in account deletion.
 
-import type { IncidentDetail } from '@vaivem/shared';
+import type { Incident } from '@vaivem/shared';
 import { matchAny } from '../../database/expressions';
 import { runInTransaction, type ServiceContext } from '../context';
 import { getPassengerActor, selectIncidents } from './incidentQueries';
 import { lockPassenger } from './limits';
-import { loadIncidentDetail } from './timeline';
+import { attachRelations } from './relations';
 
 /** Every incident with its timeline, oldest first. */
 export async function exportIncidents(
   { db }: ServiceContext,
   userId: string
-): Promise<IncidentDetail[]> {
-  const incidents = await selectIncidents(db, getPassengerActor(userId))
+): Promise<Incident[]> {
+  const rows = await selectIncidents(db, getPassengerActor(userId))
     .orderBy('createdAt')
     .execute();
-  // Sequential, so that a long history takes one pooled connection at a time.
-  const details: IncidentDetail[] = [];
-  for (const incident of incidents) {
-    details.push(await loadIncidentDetail(db, incident));
-  }
-  return details;
+  return attachRelations(db, rows);
 }
 
 /**

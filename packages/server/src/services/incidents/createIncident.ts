@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import {
   MINUTE_MS,
   type CreateIncidentRequest,
-  type IncidentDetail,
+  type Incident,
 } from '@vaivem/shared';
 import { matchAny } from '../../database/expressions';
 import type { Database } from '../../database/schema';
@@ -124,7 +124,7 @@ export function createIncident(
   context: ServiceContext,
   userId: string,
   request: CreateIncidentRequest
-): Promise<IncidentDetail> {
+): Promise<Incident> {
   const id = request.id ?? randomUUID();
   return runInTransaction(context, async transaction => {
     await lockPassenger(transaction.db, userId);

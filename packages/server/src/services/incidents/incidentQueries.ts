@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Database, Tables } from '../../database/schema';
 import { NotFoundError } from '../errors';
 import { buildPage, decodeCursor, type Page } from '../pagination';
+import { attachRelations, type IncidentRow } from './relations';
 
 const PAGE_SIZE = 30;
 
@@ -21,7 +22,7 @@ export function getPassengerActor(userId: string): IncidentActor {
   return { role: 'passenger', userId };
 }
 
-export type IncidentSelection<Row = Incident> = SelectQueryBuilder<
+export type IncidentSelection<Row = IncidentRow> = SelectQueryBuilder<
   Tables,
   'incidents',
   Row
@@ -55,23 +56,39 @@ export function selectIncidents(
     : selection;
 }
 
-/** Throws `NotFoundError` when `selection` has no incident with `id`. */
-export function readIncident<Row>(
+function createNotFoundError(id: string): NotFoundError {
+  return new NotFoundError(`No incident has the id ${id}.`);
+}
+
+/** Locks the incident's row until the transaction ends. */
+export function lockIncident(
+  db: Database,
+  actor: IncidentActor,
+  id: string
+): Promise<IncidentRow> {
+  return selectIncidents(db, actor)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError(id));
+}
+
+export async function readIncident<Row extends IncidentRow>(
+  db: Database,
   selection: IncidentSelection<Row>,
   id: string
-): Promise<Row> {
-  return selection
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(
-      () => new NotFoundError(`No incident has the id ${id}.`)
-    );
+): Promise<Row & Incident> {
+  const rows = await selection.where('id', '=', id).execute();
+  const [incident] = await attachRelations<Row>(db, rows);
+  if (!incident) throw createNotFoundError(id);
+  return incident;
 }
 
 /** Newest first. */
-export async function readIncidentPage<Row extends Incident>(
+export async function readIncidentPage<Row extends IncidentRow>(
+  db: Database,
   selection: IncidentSelection<Row>,
   cursor: string | undefined
-): Promise<Page<Row>> {
+): Promise<Page<Row & Incident>> {
   let query = selection
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
@@ -82,8 +99,9 @@ export async function readIncidentPage<Row extends Incident>(
       eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(createdAt, id))
     );
   }
-  return buildPage<Row>(await query.execute(), PAGE_SIZE, row => [
+  const page = buildPage<Row>(await query.execute(), PAGE_SIZE, row => [
     row.createdAt,
     row.id,
   ]);
+  return { ...page, items: await attachRelations(db, page.items) };
 }

@@ -1,11 +1,6 @@
 // A passenger's view of their own incidents, and the seen mark of replies.
 
-import type {
-  Incident,
-  IncidentDetail,
-  IncidentPage,
-  IncidentQuery,
-} from '@vaivem/shared';
+import type { Incident, IncidentPage } from '@vaivem/shared';
 import { publishChange } from '../changes';
 import { runInTransaction, type ServiceContext } from '../context';
 import {
@@ -14,18 +9,14 @@ import {
   readIncidentPage,
   selectIncidents,
 } from './incidentQueries';
-import { loadIncidentDetail } from './timeline';
 
 export async function listIncidents(
   { db }: ServiceContext,
   userId: string,
-  { filter, cursor }: IncidentQuery
+  cursor: string | undefined
 ): Promise<IncidentPage> {
   const selection = selectIncidents(db, getPassengerActor(userId));
-  const page = await readIncidentPage(
-    filter === 'open' ? selection.where('state', '<>', 'closed') : selection,
-    cursor
-  );
+  const page = await readIncidentPage(db, selection, cursor);
   const counts = await selection
     .clearSelect()
     .select(({ fn }) => [
@@ -39,13 +30,12 @@ export async function listIncidents(
   return { ...page, ...counts };
 }
 
-export async function getIncident(
+export function getIncident(
   { db }: ServiceContext,
   userId: string,
   id: string
-): Promise<IncidentDetail> {
-  const selection = selectIncidents(db, getPassengerActor(userId));
-  return loadIncidentDetail(db, await readIncident(selection, id));
+): Promise<Incident> {
+  return readIncident(db, selectIncidents(db, getPassengerActor(userId)), id);
 }
 
 /** Marks the operator's replies up to `version` as seen, on every device. */
@@ -54,7 +44,8 @@ export function markIncidentSeen(
   userId: string,
   { id, version }: Pick<Incident, 'id' | 'version'>
 ): Promise<Incident> {
-  return runInTransaction(context, async ({ db }) => {
+  return runInTransaction(context, async transaction => {
+    const { db } = transaction;
     const { numUpdatedRows } = await db
       .updateTable('incidents')
       .set(eb => ({ unseenReplyVersion: null, version: eb('version', '+', 1) }))
@@ -65,6 +56,6 @@ export function markIncidentSeen(
     if (numUpdatedRows > 0n) {
       await publishChange(db, { kind: 'incident', ids: [id] });
     }
-    return readIncident(selectIncidents(db, getPassengerActor(userId)), id);
+    return getIncident(transaction, userId, id);
   });
 }

@@ -1,11 +1,7 @@
 // The replies that a passenger and the operator exchange on an incident.
 
 import { randomUUID } from 'node:crypto';
-import type {
-  CreateIncidentReplyRequest,
-  Incident,
-  IncidentReply,
-} from '@vaivem/shared';
+import type { CreateIncidentReplyRequest, IncidentReply } from '@vaivem/shared';
 import { publishChange } from '../changes';
 import {
   getTimestamp,
@@ -14,24 +10,29 @@ import {
 } from '../context';
 import { ConflictError } from '../errors';
 import {
+  lockIncident,
   readIncident,
   selectIncidents,
   type IncidentActor,
 } from './incidentQueries';
 import { enforceReplyLimit, lockPassenger } from './limits';
+import { selectReplies, type IncidentRow } from './relations';
 import { canTransition, storeStateChange } from './states';
-import { selectReplies } from './timeline';
 
 export async function listReplies(
   { db }: ServiceContext,
   actor: IncidentActor,
   incidentId: string
 ): Promise<IncidentReply[]> {
-  const incident = await readIncident(selectIncidents(db, actor), incidentId);
+  const incident = await readIncident(
+    db,
+    selectIncidents(db, actor),
+    incidentId
+  );
   return selectReplies(db).where('incidentId', '=', incident.id).execute();
 }
 
-function assertAcceptsReplies({ state, userId }: Incident): void {
+function assertAcceptsReplies({ state, userId }: IncidentRow): void {
   if (state === 'closed') {
     throw new ConflictError('The incident is closed and accepts no replies.', {
       code: 'incident_closed',
@@ -47,7 +48,7 @@ function assertAcceptsReplies({ state, userId }: Incident): void {
 
 async function insertReply(
   context: ServiceContext,
-  incident: Incident,
+  incident: IncidentRow,
   reply: IncidentReply
 ): Promise<void> {
   const { db } = context;
@@ -93,10 +94,7 @@ export function createReply(
     const { db, clock } = transaction;
     // The same lock order as account deletion: passenger, then incident.
     if (actor.role === 'passenger') await lockPassenger(db, actor.userId);
-    const incident = await readIncident(
-      selectIncidents(db, actor).forUpdate(),
-      incidentId
-    );
+    const incident = await lockIncident(db, actor, incidentId);
 
     const identity = { id, incidentId, authorRole: actor.role };
     const storedReply = await selectReplies(db)

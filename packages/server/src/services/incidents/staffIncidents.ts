@@ -1,10 +1,6 @@
 // The staff's view of all incidents, with each passenger's contact details.
 
-import type {
-  StaffIncident,
-  StaffIncidentDetail,
-  StaffIncidentQuery,
-} from '@vaivem/shared';
+import type { StaffIncident, StaffIncidentQuery } from '@vaivem/shared';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/schema';
@@ -18,7 +14,6 @@ import {
   selectIncidents,
   type IncidentSelection,
 } from './incidentQueries';
-import { loadIncidentDetail } from './timeline';
 
 const IS_AWAITING_REPLY = sql<boolean>`(
   state <> 'closed' and user_id is not null and (
@@ -29,7 +24,9 @@ const IS_AWAITING_REPLY = sql<boolean>`(
   ) is distinct from 'operator'
 )`;
 
-function selectStaffIncidents(db: Database): IncidentSelection<StaffIncident> {
+function selectStaffIncidents(
+  db: Database
+): IncidentSelection<Omit<StaffIncident, 'trip' | 'timeline'>> {
   return selectIncidents(db, OPERATOR_ACTOR).select(eb => [
     IS_AWAITING_REPLY.as('isAwaitingReply'),
     jsonObjectFrom(
@@ -55,17 +52,14 @@ export function listStaffIncidents(
   if (lineId) {
     selection = selection.where(sql<boolean>`${lineId} = any(line_ids)`);
   }
-  return readIncidentPage(selection, cursor);
+  return readIncidentPage(db, selection, cursor);
 }
 
-export async function getStaffIncident(
+export function getStaffIncident(
   { db }: ServiceContext,
   id: string
-): Promise<StaffIncidentDetail> {
-  return loadIncidentDetail(
-    db,
-    await readIncident(selectStaffIncidents(db), id)
-  );
+): Promise<StaffIncident> {
+  return readIncident(db, selectStaffIncidents(db), id);
 }
 
 /** Resolves the first characters of an id, as `ops incident list` prints. */

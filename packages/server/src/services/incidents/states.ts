@@ -12,11 +12,7 @@ import {
   type ServiceContext,
 } from '../context';
 import { ConflictError } from '../errors';
-import {
-  readIncident,
-  selectIncidents,
-  type IncidentActor,
-} from './incidentQueries';
+import { lockIncident, type IncidentActor } from './incidentQueries';
 
 const NEXT_STATES: Record<IncidentState, IncidentState[]> = {
   open: ['in_review', 'answered', 'closed'],
@@ -65,10 +61,7 @@ export function setIncidentState(
   state: UpdateIncidentRequest['state']
 ): Promise<void> {
   return runInTransaction(context, async transaction => {
-    const incident = await readIncident(
-      selectIncidents(transaction.db, actor).forUpdate(),
-      incidentId
-    );
+    const incident = await lockIncident(transaction.db, actor, incidentId);
     if (incident.state === state) return;
     if (!canTransition(incident.state, state)) {
       throw new ConflictError(
