@@ -50,6 +50,7 @@ export function createViteConfig(
     root: resolvePath('preview'),
     cacheDir: resolvePath('../node_modules/.vite'),
     logLevel: 'warn',
+    clearScreen: false,
     plugins: [createWorkletsPlugin()],
     define: { global: 'globalThis', __DEV__: String(mode === 'development') },
     resolve: {
@@ -76,12 +77,14 @@ export function createViteConfig(
 
 /** Serves each target under its path prefix, so the API needs no CORS. */
 export function createProxy(
-  targetByPrefix: Record<string, string>
+  targetByPrefix: Record<string, string>,
+  options: ProxyOptions = {}
 ): Record<string, ProxyOptions> {
   return Object.fromEntries(
     Object.entries(targetByPrefix).map(([prefix, target]) => [
       `${prefix}/`,
       {
+        ...options,
         target,
         ws: true,
         rewrite: (path: string) => path.slice(prefix.length),
