@@ -1,3 +1,7 @@
+// The number on the Announcements tab.
+
+import { useAnnouncementReads } from './useAnnouncementReads';
+
 export function useUnreadAnnouncementCount(): number {
-  return 0;
+  return useAnnouncementReads().unreadCount;
 }
