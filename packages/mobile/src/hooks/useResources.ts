@@ -7,8 +7,8 @@ import type { Resource } from '../services/resource';
 interface ResourceList<Data> {
   /** The data of the resources that have any; stable until one changes. */
   items: Data[];
-  /** True when a resource has no data and its fetch has failed. */
-  hasFailure: boolean;
+  /** True while a resource has neither data nor a failed fetch. */
+  isLoading: boolean;
 }
 
 function combineResults<Data>(
@@ -16,8 +16,8 @@ function combineResults<Data>(
 ): ResourceList<Data> {
   return {
     items: results.flatMap(({ data }) => (data === undefined ? [] : [data])),
-    hasFailure: results.some(
-      ({ data, errorUpdatedAt }) => data === undefined && errorUpdatedAt > 0
+    isLoading: results.some(
+      ({ data, errorUpdatedAt }) => data === undefined && errorUpdatedAt === 0
     ),
   };
 }

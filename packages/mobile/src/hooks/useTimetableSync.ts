@@ -11,6 +11,7 @@ import {
   getBoardResource,
   getLineScheduleResource,
 } from '../services/trips';
+import { useAutomaticDirection } from './useBoardControls';
 import { useFollowedLineIds } from './useFollowedLineIds';
 import { useResources } from './useResources';
 import { useServerEvent } from './useServerEvent';
@@ -20,6 +21,7 @@ const DIRECTIONS = directionSchema.options;
 export function useTimetableSync(): void {
   const { cache, socket } = useSession();
   const lineIds = useFollowedLineIds();
+  useAutomaticDirection();
 
   useResources(DIRECTIONS.map(getBoardResource));
   useResources(

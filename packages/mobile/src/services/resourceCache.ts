@@ -5,6 +5,7 @@ import { SECOND_MS } from '@vaivem/shared';
 import {
   hashKey,
   QueryClient,
+  type Query,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import type { ApiClient } from './apiClient';
@@ -20,6 +21,7 @@ export class ResourceCache {
   readonly versions = new VersionRegistry();
   readonly queryClient = new QueryClient({
     defaultOptions: {
+      mutations: { networkMode: 'always' },
       queries: {
         // The phone's own opinion of its connection is unreliable on a weak signal.
         networkMode: 'always',
@@ -79,10 +81,13 @@ export class ResourceCache {
   }
 
   /** Each response in memory whose key starts with `keyPrefix`. */
-  listData<Data>(keyPrefix: ResourceKey): Data[] {
-    return this.queryClient
-      .getQueriesData<Data>({ queryKey: keyPrefix })
-      .flatMap(([, data]) => (data === undefined ? [] : [data]));
+  listResponses<Data>(keyPrefix: ResourceKey): ArchivedResponse<Data>[] {
+    return this.findQueries(keyPrefix)
+      .filter(({ state }) => state.data !== undefined)
+      .map(({ state }) => ({
+        data: state.data as Data,
+        updatedAt: state.dataUpdatedAt,
+      }));
   }
 
   /** Stores a write's response. An older GET still in flight is discarded. */
@@ -99,9 +104,7 @@ export class ResourceCache {
    * does not advance "Last updated", since the rest of the response may be old.
    */
   patchData<Data>(keyPrefix: ResourceKey, patch: (data: Data) => Data): void {
-    for (const { queryKey, state } of this.queryClient
-      .getQueryCache()
-      .findAll({ queryKey: keyPrefix })) {
+    for (const { queryKey, state } of this.findQueries(keyPrefix)) {
       if (state.data === undefined) continue;
       const { isInvalidated, dataUpdatedAt } = state;
       this.queryClient.setQueryData(queryKey, patch(state.data as Data), {
@@ -114,9 +117,7 @@ export class ResourceCache {
 
   /** Refetches what is on screen and marks the rest stale; all by default. */
   async invalidate(keyPrefix: ResourceKey = []): Promise<void> {
-    const queries = this.queryClient
-      .getQueryCache()
-      .findAll({ queryKey: keyPrefix });
+    const queries = this.findQueries(keyPrefix);
     await Promise.all(
       queries.map(async query => {
         // A response in flight may predate the change, but on a weak signal it
@@ -128,5 +129,9 @@ export class ResourceCache {
         );
       })
     );
+  }
+
+  private findQueries(keyPrefix: ResourceKey): Query[] {
+    return this.queryClient.getQueryCache().findAll({ queryKey: keyPrefix });
   }
 }

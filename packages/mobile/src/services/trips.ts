@@ -92,6 +92,8 @@ export interface KnownTrip {
   trip: Trip;
   /** Undefined when only the board lists the trip. */
   stops: Stop[] | undefined;
+  /** When its response was fetched, on the phone's clock. */
+  updatedAt: number;
 }
 
 /** The newest copy of a trip in any cached response, so that it opens offline. */
@@ -100,25 +102,33 @@ export function findKnownTrip(
   tripId: string,
   detail: TripDetail | undefined
 ): KnownTrip | undefined {
-  const schedules = cache.listData<LineSchedule>([LINE_SCHEDULE_KEY]);
-  const tripLists = [
-    detail ? [detail] : [],
-    ...schedules.map(schedule => schedule.trips),
-    ...cache.listData<Board>([BOARD_KEY]).map(board => board.items),
-  ];
-  const [trip] = tripLists
-    .flatMap(trips => trips.filter(({ id }) => id === tripId))
-    .sort((left, right) => right.version - left.version);
-  if (!trip) return undefined;
+  const details = cache.listResponses<TripDetail>(getTripResource(tripId).key);
+  const schedules = cache.listResponses<LineSchedule>([LINE_SCHEDULE_KEY]);
+  const boards = cache.listResponses<Board>([BOARD_KEY]);
+  const [newestCopy] = [
+    ...details.map(({ data, updatedAt }) => ({ trips: [data], updatedAt })),
+    ...schedules.map(({ data, updatedAt }) => ({
+      trips: data.trips,
+      updatedAt,
+    })),
+    ...boards.map(({ data, updatedAt }) => ({ trips: data.items, updatedAt })),
+  ]
+    .flatMap(({ trips, updatedAt }) =>
+      trips.filter(({ id }) => id === tripId).map(trip => ({ trip, updatedAt }))
+    )
+    .sort(
+      (left, right) =>
+        right.trip.version - left.trip.version ||
+        right.updatedAt - left.updatedAt
+    );
+  if (!newestCopy) return undefined;
 
-  if (detail?.stopPatternId === trip.stopPatternId)
-    return { trip, stops: detail.stops };
-  return {
-    trip,
-    stops: schedules
-      .map(schedule => findTripStops(schedule, trip))
-      .find(Boolean),
-  };
+  const { trip } = newestCopy;
+  const stops =
+    detail?.stopPatternId === trip.stopPatternId
+      ? detail.stops
+      : schedules.map(({ data }) => findTripStops(data, trip)).find(Boolean);
+  return { ...newestCopy, stops };
 }
 
 /** A response that lacks the trip's stop pattern is refetched instead. */

@@ -12,14 +12,23 @@ interface ChipProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
+  /** Fills the chip with the tone instead of its tint. */
+  isSolid?: boolean;
 }
 
-export function Chip({ label, tone, icon }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  tone,
+  icon,
+  isSolid = false,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const foreground = isSolid ? 'onAccent' : tone;
+  const backgroundColor = isSolid ? colors[tone] : colors[`${tone}Tint`];
   return (
-    <View style={[styles.chip, { backgroundColor: colors[`${tone}Tint`] }]}>
-      {icon && <Icon icon={icon} color={tone} size={13} />}
-      <Text variant="label" color={tone} style={styles.label}>
+    <View style={[styles.chip, { backgroundColor }]}>
+      {icon && <Icon icon={icon} color={foreground} size={13} />}
+      <Text variant="label" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

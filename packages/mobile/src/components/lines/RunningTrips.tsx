@@ -1,0 +1,57 @@
+// A line's trips that have left their first stop and not finished.
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { StopVisit } from '../../helpers/lineSchedule';
+import { useTimeFormat } from '../../i18n/useTimeFormat';
+import { spacing } from '../../theme/tokens';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
+import { TripStatusChip } from '../trips/TripStatusChip';
+
+interface RunningTripsProps {
+  visits: readonly StopVisit[];
+  onTripPress: (tripId: string) => void;
+}
+
+export function RunningTrips({
+  visits,
+  onTripPress,
+}: RunningTripsProps): ReactElement | null {
+  const { t } = useTranslation(['lines', 'board', 'trips']);
+  const { formatTimeWithOtherDay } = useTimeFormat();
+  if (visits.length === 0) return null;
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={t('running')} />
+      <RowGroup>
+        {visits.map(({ trip, stops, estimatedTime }) => {
+          const previousStop = stops.find(
+            stop => stop.sequence === trip.lastStopSequence
+          );
+          return (
+            <ListRow
+              key={trip.id}
+              title={t('runningTrip', {
+                time: formatTimeWithOtherDay(estimatedTime),
+                destination: trip.destination,
+              })}
+              subtitle={
+                previousStop
+                  ? t('board:nextBus.passed', { stop: previousStop.name })
+                  : t('trips:unconfirmed')
+              }
+              trailing={<TripStatusChip trip={trip} />}
+              onPress={() => onTripPress(trip.id)}
+            />
+          );
+        })}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

@@ -1,0 +1,31 @@
+// Stars a line, or removes its star with an offer to undo.
+
+import type { Line } from '@vaivem/shared';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/common/Toast';
+import { useSetFavorite } from '../../hooks/useFavorites';
+
+const UNDO_DURATION_MS = 5000;
+
+export function useStarChange(): (line: Line, isStarred: boolean) => void {
+  const { t } = useTranslation('lines');
+  const { t: translateCommon } = useTranslation();
+  const setFavorite = useSetFavorite();
+
+  return useCallback(
+    (line, isStarred) => {
+      setFavorite(line.id, isStarred);
+      if (isStarred) return;
+      showToast({
+        message: t('removed', { code: line.code }),
+        durationMs: UNDO_DURATION_MS,
+        action: {
+          label: translateCommon('actions.undo'),
+          onPress: () => setFavorite(line.id, true),
+        },
+      });
+    },
+    [setFavorite, t, translateCommon]
+  );
+}
