@@ -3,7 +3,7 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../packages/mobile/App';
 import type { Capabilities } from '../../packages/mobile/src/ports/capabilities';
-import { connectivity } from './standIns/connectivity';
+import { apiUrl, connectivity } from './standIns/connectivity';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { deepLinks } from './standIns/deepLinks';
 import { googleSignIn } from './standIns/googleSignIn';
@@ -14,7 +14,7 @@ import { BrowserSlipViewer } from './standIns/BrowserSlipViewer';
 import { keyValueStorage, secureStore } from './standIns/storage';
 
 const capabilities: Capabilities = {
-  apiUrl: `${window.location.origin}/api`,
+  apiUrl,
   secureStore,
   storage: keyValueStorage,
   connectivity,

@@ -94,6 +94,39 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  /** Emulates the phone's text size setting; call it before `open`. */
+  async scaleText(scale: number) {
+    await this.page.addInitScript(factor => {
+      const scaledElements = new WeakSet();
+      new MutationObserver(() => {
+        const elements = [
+          ...document.querySelectorAll<HTMLElement>(
+            '[dir="auto"], [dir="auto"] span'
+          ),
+        ].filter(
+          element =>
+            !scaledElements.has(element) &&
+            !element.closest('[role="tab"], .leaflet-container')
+        );
+        const sizes = elements.map(element => {
+          const { fontSize, lineHeight } = getComputedStyle(element);
+          return {
+            fontSize: `${parseFloat(fontSize) * factor}px`,
+            lineHeight: `${parseFloat(lineHeight) * factor}px`,
+          };
+        });
+        elements.forEach((element, index) => {
+          scaledElements.add(element);
+          Object.assign(element.style, sizes[index]);
+        });
+      }).observe(document, { childList: true, subtree: true });
+    }, scale);
+  }
+
+  async chooseOption(name: string) {
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
   async expectNoAccessibilityViolations() {
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()
