@@ -1,6 +1,79 @@
-import type { ReactElement } from 'react';
-import { DetailScreen } from '../common/DetailScreen';
+// The first screen: the brand panel above the form, or beside it on a tablet.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BrandHero } from '../../components/auth/BrandHero';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { sizes, spacing } from '../../theme/tokens';
+import { SignInForm } from './SignInForm';
 
 export function SignInScreen(): ReactElement {
-  return <DetailScreen title="SignIn" />;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isWide = useWindowDimensions().width >= sizes.twoPaneMinWidth;
+  const scrollRef = useRef<ScrollView>(null);
+
+  // Brings "Send code" above the keyboard along with the field.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd()
+    );
+    return () => subscription.remove();
+  }, []);
+
+  // On a phone the panel extends under the status bar.
+  const heroStyle = isWide
+    ? styles.sideHero
+    : [styles.topHero, { paddingTop: insets.top + spacing.lg }];
+  const safeAreaPadding = {
+    paddingTop: isWide ? insets.top : 0,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {isFocused && !isWide && <StatusBar barStyle="light-content" />}
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          isWide && styles.panes,
+          safeAreaPadding,
+        ]}
+      >
+        <BrandHero style={heroStyle} />
+        <View style={isWide && styles.formPane}>
+          <SignInForm />
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1 },
+  panes: { flexDirection: 'row' },
+  topHero: { flexGrow: 1, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  sideHero: {
+    flex: 1,
+    margin: spacing.lg,
+    marginRight: 0,
+    padding: spacing.xxl,
+  },
+  formPane: { flex: 1, justifyContent: 'center' },
+}));
