@@ -2,8 +2,9 @@
 
 import type { DeepLinks } from '../../../packages/mobile/src/ports/capabilities';
 import { createIntentChannel } from './intentChannel';
+import { SYSTEM_KEYS } from './systemKeys';
 
-const linkChannel = createIntentChannel('system:deep-link');
+const linkChannel = createIntentChannel(SYSTEM_KEYS.deepLink);
 
 /** For the workbench. A stopped app gets the link when it next starts. */
 export const openDeepLink = linkChannel.sendIntent;

@@ -8,27 +8,26 @@ import type {
 } from '../../../packages/mobile/src/ports/push';
 import type { Unsubscribe } from '../../../packages/mobile/src/ports/subscription';
 import { createIntentChannel } from './intentChannel';
+import { SYSTEM_KEYS } from './systemKeys';
 
-const PERMISSION_KEY = 'system:push-permission';
-const TOKEN_KEY = 'system:push-token';
-
-const tapChannel = createIntentChannel('system:notification-tap');
+const tapChannel = createIntentChannel(SYSTEM_KEYS.notificationTap);
 
 function getDeviceToken(): string {
-  const token = localStorage.getItem(TOKEN_KEY) ?? crypto.randomUUID();
-  localStorage.setItem(TOKEN_KEY, token);
+  const token =
+    localStorage.getItem(SYSTEM_KEYS.pushToken) ?? crypto.randomUUID();
+  localStorage.setItem(SYSTEM_KEYS.pushToken, token);
   return token;
 }
 
 export function getPushPermission(): PushPermission {
-  const permission = localStorage.getItem(PERMISSION_KEY);
+  const permission = localStorage.getItem(SYSTEM_KEYS.pushPermission);
   return permission === 'granted' || permission === 'denied'
     ? permission
     : 'undetermined';
 }
 
 export function setPushPermission(permission: PushPermission): void {
-  localStorage.setItem(PERMISSION_KEY, permission);
+  localStorage.setItem(SYSTEM_KEYS.pushPermission, permission);
 }
 
 /** Reports this browser's notifications, while the permission is granted. */

@@ -38,9 +38,9 @@ export const announcements = defineTranslations(
     recent: 'Recent announcements',
     banner: { label: 'New announcement', dismiss: 'Dismiss' },
     pushOffer: {
-      title: 'Know before you leave home',
+      title: 'Know before you leave',
       message:
-        'Get notified of delays, route changes, holidays and other news about your lines.',
+        'Get notified of delays, route changes and other news about your lines.',
       accept: 'Notify me',
       decline: 'Not now',
       enabled: 'Notifications are on. You can adjust them in Profile.',
@@ -83,9 +83,9 @@ export const announcements = defineTranslations(
     recent: 'Avisos recentes',
     banner: { label: 'Novo aviso', dismiss: 'Dispensar' },
     pushOffer: {
-      title: 'Saiba antes de sair de casa',
+      title: 'Saiba antes de sair',
       message:
-        'Receba notificações de atrasos, mudanças de rota, feriados e outros avisos das suas linhas.',
+        'Receba notificações de atrasos e outros avisos das suas linhas.',
       accept: 'Quero receber',
       decline: 'Agora não',
       enabled: 'Notificações ativadas. Você pode ajustá-las no Perfil.',
