@@ -160,7 +160,11 @@ export const createTripRequestSchema = z.object({
 export type CreateTripRequest = z.infer<typeof createTripRequestSchema>;
 
 export const updateTripRequestSchema = z.strictObject({
-  delayMinutes: z.int().min(0).max(MAX_DELAY_MINUTES).optional(),
+  delayMinutes: z
+    .int()
+    .min(0)
+    .max(MAX_DELAY_MINUTES, `Must be at most ${MAX_DELAY_MINUTES} (24 hours).`)
+    .optional(),
   /** Any status other than `cancelled` also restores a cancelled trip. */
   status: tripStatusSchema.optional(),
   lastStopSequence: z.int().min(1).max(MAX_STOPS_PER_TRIP).nullish(),

@@ -8,7 +8,10 @@ import { InvalidInputError } from '../errors';
 import { getOperatorDate } from '../operator/operatorTime';
 import { getLastGeneratedDate } from '../timetable/serviceDays';
 import { runWithTimetableLock } from '../timetable/timetableLock';
-import { matchUnstartedTrips } from '../trips/tripQueries';
+import {
+  IS_ON_DAY_WITHOUT_SERVICE,
+  matchUnstartedTrips,
+} from '../trips/tripQueries';
 import { getLine, getLineByCode } from './lines';
 
 export interface LineStatusResult {
@@ -49,15 +52,18 @@ async function restoreLineTrips(
     .updateTable('trips')
     .set({
       // A trip that the timetable has dropped in the meantime stays cancelled.
-      cancelledBy: sql`case when is_removed then 'timetable' end`,
+      cancelledBy: sql`
+        case when is_removed or ${IS_ON_DAY_WITHOUT_SERVICE}
+        then 'timetable' end
+      `,
       version: sql`version + 1`,
     })
     .where('lineId', '=', lineId)
     .where('cancelledBy', '=', 'line_status')
     .where(matchUnstartedTrips(clock))
-    .returning(['id', 'isRemoved'])
+    .returning(['id', 'cancelledBy'])
     .execute();
-  return trips.filter(trip => !trip.isRemoved).map(trip => trip.id);
+  return trips.filter(trip => trip.cancelledBy === null).map(trip => trip.id);
 }
 
 /** A `statusNote` that is left out is kept only if `status` is unchanged. */

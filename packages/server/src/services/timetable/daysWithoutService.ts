@@ -8,7 +8,10 @@ import type { ServiceContext } from '../context';
 import { InvalidInputError, NotFoundError } from '../errors';
 import { getLineByCode } from '../lines/lines';
 import { getOperatorDate } from '../operator/operatorTime';
-import { matchUnstartedTrips } from '../trips/tripQueries';
+import {
+  IS_ON_DAY_WITHOUT_SERVICE,
+  matchUnstartedTrips,
+} from '../trips/tripQueries';
 import { runWithTimetableLock } from './timetableLock';
 import { generateTrips } from './tripGeneration';
 
@@ -115,13 +118,7 @@ export function removeDayWithoutService(
       .set({ cancelledBy: null, version: sql`version + 1` })
       .where(matchSingleTrips(transaction, date, lineId))
       .where('cancelledBy', '=', 'timetable')
-      .where(
-        sql<boolean>`not exists (
-          select from days_without_service as closed
-          where closed.service_date = trips.service_date
-            and (closed.line_id is null or closed.line_id = trips.line_id)
-        )`
-      )
+      .where(sql<boolean>`not ${IS_ON_DAY_WITHOUT_SERVICE}`)
       .returning('id')
       .execute();
     const ids = singleTrips.map(trip => trip.id);

@@ -23,6 +23,8 @@ import type { LineInput } from './timetableInput';
 import { runWithTimetableLock } from './timetableLock';
 import type { TripCounts } from './tripGeneration';
 
+const LARGE_IMPORT_TRIP_COUNT = 5000;
+
 export interface ImportOptions {
   /**
    * For spreadsheets. A line replaces only the weekdays that it lists, and is
@@ -44,12 +46,20 @@ export interface ImportSummary {
   trips: TripCounts;
 }
 
+/** Equal for a direction that is null and one that has no stops. */
+function createFingerprint({ defaultPatterns, ...line }: LineInput): string {
+  const stops = [defaultPatterns.outbound, defaultPatterns.return].map(
+    pattern => pattern?.stops ?? []
+  );
+  return createContentId([line, stops]);
+}
+
 /** Records the content of `lines` and returns those that were known already. */
 async function recordImportedLines(
   { db }: ServiceContext,
   lines: readonly LineInput[]
 ): Promise<LineInput[]> {
-  const linesById = new Map(lines.map(line => [createContentId(line), line]));
+  const linesById = new Map(lines.map(line => [createFingerprint(line), line]));
   const ids = [...linesById.keys()];
   const knownRows = await db
     .selectFrom('importedLines')
@@ -120,11 +130,17 @@ export function importTimetable(
   options: ImportOptions = {}
 ): Promise<ImportSummary> {
   return runWithTimetableLock(context, async transaction => {
-    if (!options.dryRun) return applyImport(transaction, lines, options);
-
-    await sql`savepoint dry_run`.execute(transaction.db);
+    const { db } = transaction;
+    if (options.dryRun) await sql`savepoint dry_run`.execute(db);
     const summary = await applyImport(transaction, lines, options);
-    await sql`rollback to savepoint dry_run`.execute(transaction.db);
+    if (options.dryRun) {
+      await sql`rollback to savepoint dry_run`.execute(db);
+    } else if (summary.trips.addedCount >= LARGE_IMPORT_TRIP_COUNT) {
+      // Until autovacuum runs, old statistics would make the board scan `trips`.
+      await sql`analyze lines, stops, stop_patterns, schedules, trips`.execute(
+        db
+      );
+    }
     return summary;
   });
 }

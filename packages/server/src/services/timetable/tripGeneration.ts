@@ -215,6 +215,8 @@ export function generateTrips(
   lineIds?: readonly string[]
 ): Promise<TripCounts> {
   return runWithTimetableLock(context, async transaction => {
+    // Compiling these statements takes longer than running them.
+    await sql`set local jit = off`.execute(transaction.db);
     const ids = lineIds ?? (await listLines(transaction)).map(line => line.id);
     return runWithExpectedTrips(transaction, ids, () =>
       reconcileTrips(transaction, ids)

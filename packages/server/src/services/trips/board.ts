@@ -36,24 +36,26 @@ export async function getBoard(
   const trips = selectTrips(db)
     .where('trips.direction', '=', direction)
     .orderBy('boardTime');
-  const firstAfterWindow = trips.where('boardTime', '>', windowEnd).limit(1);
-  const [windowTrips, [enteringTrip], [nextDeparture]] = await Promise.all([
+  const laterTrips = trips.where('boardTime', '>', windowEnd);
+  const [windowTrips, [enteringTrip], nextDepartures] = await Promise.all([
     fetchTrips(
       trips
         .where('boardTime', '>=', windowStart)
         .where('boardTime', '<=', windowEnd)
     ),
-    fetchTrips(firstAfterWindow),
+    fetchTrips(laterTrips.limit(1)),
     fetchTrips(
-      firstAfterWindow
+      laterTrips
         .where('cancelledBy', 'is', null)
         .where('lines.status', '!=', 'suspended')
+        .fetch(1, 'with ties')
     ),
   ]);
 
   const items = selectBoardTrips(windowTrips, now);
+  const [nextDeparture = null] = nextDepartures.sort(compareDepartures);
   return {
-    board: { items, nextDeparture: nextDeparture ?? null },
+    board: { items, nextDeparture },
     expiresAt: getExpiryTime(items, enteringTrip),
   };
 }

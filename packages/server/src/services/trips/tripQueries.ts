@@ -72,3 +72,10 @@ export function matchUnstartedTrips(clock: Clock): RawBuilder<boolean> {
     and trips.scheduled_departure >= ${indexLowerBound}
   )`;
 }
+
+/** A condition on `trips`. */
+export const IS_ON_DAY_WITHOUT_SERVICE = sql<boolean>`exists (
+  select from days_without_service as closed
+  where closed.service_date = trips.service_date
+    and (closed.line_id is null or closed.line_id = trips.line_id)
+)`;
