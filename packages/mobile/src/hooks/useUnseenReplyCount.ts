@@ -1,3 +1,7 @@
+// How many incidents have an operator's reply that the passenger has not seen.
+
+import { useIncidentPages } from './useIncidentPages';
+
 export function useUnseenReplyCount(): number {
-  return 0;
+  return useIncidentPages().data?.unseenCount ?? 0;
 }

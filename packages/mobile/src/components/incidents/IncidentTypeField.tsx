@@ -1,0 +1,56 @@
+// The eight incident types as a grid of chips.
+
+import { incidentTypeSchema, type IncidentType } from '@vaivem/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { Icon } from '../common/Icon';
+import { ChoiceChip } from './ChoiceChip';
+import { FieldGroup } from './FieldGroup';
+import { TYPE_ICONS } from './incidentAppearance';
+
+// Two columns on a phone, four on a tablet, and fewer with large text.
+const MIN_CHIP_WIDTH = 136;
+
+interface IncidentTypeFieldProps {
+  value: IncidentType;
+  onChange: (type: IncidentType) => void;
+}
+
+export function IncidentTypeField({
+  value,
+  onChange,
+}: IncidentTypeFieldProps): ReactElement {
+  const { t } = useTranslation('incidents');
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_CHIP_WIDTH * Math.max(fontScale, 1);
+
+  return (
+    <FieldGroup label={t('form.type')}>
+      <View role="radiogroup" aria-label={t('form.type')} style={styles.grid}>
+        {incidentTypeSchema.options.map(type => (
+          <ChoiceChip
+            key={type}
+            role="radio"
+            label={t(`types.${type}`)}
+            leading={
+              <Icon
+                icon={TYPE_ICONS[type]}
+                color={type === value ? 'accent' : 'text'}
+              />
+            }
+            isChecked={type === value}
+            onPress={() => onChange(type)}
+            style={[styles.chip, { flexBasis }]}
+          />
+        ))}
+      </View>
+    </FieldGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: { flexGrow: 1, paddingRight: 0 },
+});
