@@ -3,6 +3,7 @@
 import {
   BOARD_LOOKAHEAD_MS,
   BOARD_LOOKBACK_MS,
+  compareDepartures,
   getBoardInterval,
   selectBoardTrips,
   type Board,
