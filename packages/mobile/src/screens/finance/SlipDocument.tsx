@@ -1,0 +1,70 @@
+// The slip in the phone's viewer, with its loading and failure states.
+
+import type { Invoice } from '@vaivem/shared';
+import Copy from 'lucide-react-native/icons/copy';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { layoutStyles } from '../../components/common/layoutStyles';
+import { ScreenFooter } from '../../components/common/ScreenFooter';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { useSpokenMessage } from '../../components/common/useSpokenMessage';
+import { SlipLoadingOverlay } from '../../components/finance/SlipLoadingOverlay';
+import { useInvoiceTexts } from '../../components/finance/useInvoiceTexts';
+import { useCapabilities } from '../../context/AppContext';
+import { useCopyPixCode } from '../../hooks/useCopyPixCode';
+import { useSlipLoading } from '../../hooks/useSlipLoading';
+
+interface SlipDocumentProps {
+  invoice: Invoice;
+}
+
+export function SlipDocument({ invoice }: SlipDocumentProps): ReactElement {
+  const { t } = useTranslation(['finance', 'common']);
+  const { SlipViewer } = useCapabilities();
+  const { month } = useInvoiceTexts(invoice);
+  const copyPixCode = useCopyPixCode();
+  const { state, markLoaded, markFailed, retryLoading } = useSlipLoading(
+    invoice.slipUrl
+  );
+  useSpokenMessage(state.phase === 'failed' ? t('slip.failed.title') : null);
+
+  return (
+    <>
+      {state.phase === 'failed' ? (
+        <ScrollContent>
+          <EmptyState
+            icon={FileX}
+            tone="warning"
+            title={t('slip.failed.title')}
+            message={t('slip.failed.message')}
+            action={{ label: t('common:actions.retry'), onPress: retryLoading }}
+          />
+        </ScrollContent>
+      ) : (
+        <View style={layoutStyles.fill}>
+          {state.format && (
+            <SlipViewer
+              url={invoice.slipUrl}
+              format={state.format}
+              accessibilityLabel={t('slip.spokenDocument', { month })}
+              onLoad={markLoaded}
+              onError={markFailed}
+            />
+          )}
+          {state.phase !== 'loaded' && <SlipLoadingOverlay />}
+        </View>
+      )}
+      <ScreenFooter>
+        <Button
+          icon={Copy}
+          label={t('actions.copyCode')}
+          onPress={() => copyPixCode(invoice)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
