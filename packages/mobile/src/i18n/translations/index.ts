@@ -9,6 +9,7 @@ import { incidents } from './incidents';
 import { lines } from './lines';
 import { map } from './map';
 import { profile } from './profile';
+import { security } from './security';
 import { trips } from './trips';
 
 export const translations = {
@@ -21,5 +22,6 @@ export const translations = {
   lines,
   map,
   profile,
+  security,
   trips,
 };

@@ -53,6 +53,7 @@ export const profile = defineTranslations(
       archived: '{{stop}} is no longer served. Choose another stop.',
       noMatches: 'No stop matches “{{query}}”',
       noMatchesHint: 'Try a street, a district or a line code.',
+      noStops: 'This line does not run in this direction.',
       noLines: 'No lines yet',
       noLinesHint: 'You can choose a stop once the operator publishes them.',
     },
@@ -147,6 +148,7 @@ export const profile = defineTranslations(
       archived: 'O ponto {{stop}} não é mais atendido. Escolha outro.',
       noMatches: 'Nenhum ponto encontrado para “{{query}}”',
       noMatchesHint: 'Tente uma rua, um bairro ou o código da linha.',
+      noStops: 'Esta linha não opera neste sentido.',
       noLines: 'Ainda não há linhas',
       noLinesHint:
         'Você poderá escolher um ponto quando a operadora publicá-las.',

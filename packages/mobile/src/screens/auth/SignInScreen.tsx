@@ -7,20 +7,20 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StatusBar,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandHero } from '../../components/auth/BrandHero';
+import { useIsTwoPane } from '../../hooks/useIsTwoPane';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isWide = useWindowDimensions().width >= sizes.twoPaneMinWidth;
+  const isWide = useIsTwoPane();
   const scrollRef = useRef<ScrollView>(null);
 
   // Brings "Send code" above the keyboard along with the field.

@@ -1,6 +1,28 @@
+// The passenger's sessions, and their rights over their data.
+
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSessionList } from '../../hooks/useSessionList';
 import { DetailScreen } from '../common/DetailScreen';
+import { StaleBanner } from '../common/StaleBanner';
+import { DataSection } from './DataSection';
+import { SessionsSection } from './SessionsSection';
 
 export function SecurityScreen(): ReactElement {
-  return <DetailScreen title="Security" />;
+  const { t } = useTranslation('security');
+  const sessions = useSessionList();
+  const pullToRefresh = usePullToRefresh(sessions.refetch);
+
+  return (
+    <DetailScreen title={t('title')}>
+      <ScrollContent refreshControl={<RefreshControl {...pullToRefresh} />}>
+        <StaleBanner resource={sessions} />
+        <SessionsSection />
+        <DataSection />
+      </ScrollContent>
+    </DetailScreen>
+  );
 }
