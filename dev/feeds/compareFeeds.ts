@@ -48,8 +48,9 @@ async function compareFeeds(directory: string): Promise<void> {
     console.log(
       `${feed.name}, ${feed.serviceDate}: ${matchedCount} of ${feed.trips.length} trips match, ${repairedCount} with times repaired, ${skippedCount} more skipped, ${failures.length} failures`
     );
-    for (const failure of failures.slice(0, MAX_PRINTED_FAILURE_COUNT))
+    for (const failure of failures.slice(0, MAX_PRINTED_FAILURE_COUNT)) {
       console.log(`  ${failure}`);
+    }
     if (failures.length > 0) process.exitCode = 1;
   }
 }

@@ -122,8 +122,9 @@ export function compareTrips(
     failures.push(`Line ${route} has an unexpected trip at ${departure}.`);
   }
   for (const { tripId } of feed.skipped) {
-    if (!skippedIds.has(tripId))
+    if (!skippedIds.has(tripId)) {
       failures.push(`Trip ${tripId} is not named as skipped.`);
+    }
   }
   return {
     matchedCount,

@@ -51,13 +51,13 @@ type InvoiceColumn = Exclude<keyof InvoiceImportRow, 'rowNumber' | 'location'>;
 const INVOICE_LAYOUT: SheetLayout<InvoiceColumn> = {
   headerNames: {
     reference: ['reference', 'referência', 'ref', 'número da fatura'],
-    email: ['email', 'e-mail do passageiro', 'e-mail address'],
+    email: ['email', 'e-mail', 'e-mail do passageiro', 'e-mail address'],
     month: ['month', 'mês', 'competência', 'mês de referência', 'mês/ano'],
     amountCents: ['amount', 'valor', 'mensalidade', 'valor da mensalidade'],
     dueDate: ['due date', 'vencimento', 'data de vencimento', 'venc'],
     pixCode: ['pix code', 'código pix', 'pix', 'pix copia e cola'],
     slipUrl: ['slip url', 'boleto', 'link do boleto', 'url do boleto', 'slip'],
-    status: ['status', 'situação', 'estado', 'paid', 'pago'],
+    status: ['status', 'situação', 'paid', 'pago'],
   },
   requiredColumns: [
     'reference',
@@ -127,8 +127,9 @@ async function findLostZeros(
   return invoices.flatMap(invoice => {
     const { rowNumber, reference } = invoice;
     const matches = storedByKey.get(getBillingKey(invoice));
-    if (!matches || matches.some(match => match.reference === reference))
+    if (!matches || matches.some(match => match.reference === reference)) {
       return [];
+    }
     return {
       rowNumber,
       field: 'reference',

@@ -73,6 +73,11 @@ describe('the archive', () => {
       'duplicate rows',
       transformTables(text => text + text.slice(text.indexOf('\n'))),
     ],
+    ["Excel's sep= line", transformTables(text => `sep=,\n${text}`)],
+    [
+      'whole numbers as 1.0',
+      transformTables(text => text.replace(/,\d$/gm, '$&.0')),
+    ],
     ['a directory', buildZip(FEED_TABLES, 'export/gtfs/')],
     ['__MACOSX entries', buildFeed({ '__MACOSX/._stops.txt': '\0\x05' })],
   ])('with %s reads like a clean one', async (_name, bytes) => {
@@ -351,6 +356,15 @@ describe('names', () => {
       ),
     });
     expect(line.destination).toBe('Praça de Dom Pedro II');
+  });
+
+  test('a stop with an unreadable position is reported', async () => {
+    const { warnings } = await readFeed({
+      'stops.txt': FEED_TABLES['stops.txt'].replace('-23.59', 'n/a'),
+    });
+    expect(warnings).toEqual([
+      expect.stringContaining('no pin on the map: B.'),
+    ]);
   });
 
   test('a stop at 0,0 has no position', async () => {

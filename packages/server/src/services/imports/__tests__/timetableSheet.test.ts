@@ -113,6 +113,7 @@ describe('CSV', () => {
       template.replace('\n12A', `\n\n${header}\n12A`),
     ],
     ['with repeated values left empty', [header, ...withoutRepeats].join('\n')],
+    ['with a footnote', `${template}\n\nHorários sujeitos a alteração`],
     ['with a dash for a skipped stop', template.replace('07:06,', '07:06,–')],
   ])('%s reads like the template', async (_name, content) => {
     expect(await readLines(content)).toEqual(expectedLines);
@@ -140,11 +141,12 @@ describe('CSV', () => {
 describe('xlsx', () => {
   function convertToTypedCell(text: string) {
     const [, hours, minutes] = /^(\d\d):(\d\d)$/.exec(text) ?? [];
-    if (hours)
+    if (hours) {
       return {
         value: (Number(hours) * 60 + Number(minutes)) / 1440,
         format: 'hh:mm',
       };
+    }
     if (text === '07') return { value: 7, format: '00' };
     return text.startsWith('-') ? Number(text) : text;
   }

@@ -22,8 +22,9 @@ export async function checkFeedTimeZone(
   feed: Feed
 ): Promise<void> {
   const agencies = await feed.readTable('agency.txt');
-  if (agencies.length === 0)
+  if (agencies.length === 0) {
     throw new InvalidInputError('agency.txt has no rows.');
+  }
 
   const operatorZone = IANAZone.create(operator.timeZone);
   const instants = Array.from(

@@ -88,8 +88,9 @@ export function assignDirections(
 
   return trips.map(trip => {
     const { stops } = trip.pattern;
-    if (!trip.direction && isLoop(stops))
+    if (!trip.direction && isLoop(stops)) {
       return { ...trip, direction: 'outbound' };
+    }
     const direction = trip.direction ?? inferDirection(stops);
     return {
       ...trip,

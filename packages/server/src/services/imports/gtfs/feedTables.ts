@@ -101,12 +101,15 @@ function parseTable<Name extends TableName>(
 ): FeedRow<Name>[] {
   const { required, optional } = TABLE_COLUMNS[name];
   const columns: string[] = [...required, ...optional];
-  const [header, ...rows] = parseCsv(content, cell =>
-    columns.includes(cell.toLowerCase())
-  ).filter(cells => cells.some(Boolean));
-  if (!header) return [];
+  const isColumnName = (cell: string): boolean =>
+    columns.includes(cell.toLowerCase());
+  const rows = parseCsv(content, isColumnName).filter(cells =>
+    cells.some(Boolean)
+  );
+  if (rows.length === 0) return [];
 
-  const headerNames = header.map(cell => cell.toLowerCase());
+  const headerIndex = rows.findIndex(cells => cells.some(isColumnName));
+  const headerNames = rows[headerIndex]?.map(cell => cell.toLowerCase()) ?? [];
   const missingColumns = required.filter(
     column => !headerNames.includes(column)
   );
@@ -118,10 +121,11 @@ function parseTable<Name extends TableName>(
   const columnIndexes = columns.map(
     column => [column, headerNames.indexOf(column)] as const
   );
-  return rows.map(cells => {
+  return rows.slice(headerIndex + 1).map(cells => {
     const row: Record<string, string> = {};
-    for (const [column, index] of columnIndexes)
+    for (const [column, index] of columnIndexes) {
       row[column] = cells[index] ?? '';
+    }
     return row as FeedRow<Name>;
   });
 }

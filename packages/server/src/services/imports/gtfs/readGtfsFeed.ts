@@ -10,6 +10,7 @@ import { assignDirections } from './directions';
 import { openFeed, readRowsById } from './feedTables';
 import { nameRoutes } from './feedText';
 import { buildFeedLine } from './lines';
+import { readStops } from './stops';
 import { readTrips, type FeedTrip, type TripNote } from './trips';
 
 interface FeedOptions {
@@ -49,12 +50,13 @@ export async function readGtfsFeed(
   const feed = await openFeed(bytes, onProgress);
   await checkFeedTimeZone(context, feed);
   const routeById = await readRowsById(feed, 'routes.txt', 'route_id');
-  const { calendarById, warnings } = await readCalendars(feed);
-  const { trips, skippedTrips } = await readTrips(
-    feed,
-    new Set(routeById.keys()),
-    calendarById
-  );
+  const calendars = await readCalendars(feed);
+  const stops = await readStops(feed);
+  const { trips, skippedTrips } = await readTrips(feed, {
+    routeIds: new Set(routeById.keys()),
+    stopById: stops.stopById,
+    calendarById: calendars.calendarById,
+  });
   if (trips.length === 0) {
     const reasons = skippedTrips.map(
       ({ tripId, reason }) => `  Trip ${tripId}: ${reason}.`
@@ -77,13 +79,15 @@ export async function readGtfsFeed(
       emptyCodes.push(route.code);
       continue;
     }
-    if (routeTrips.some(trip => !trip.direction))
+    if (routeTrips.some(trip => !trip.direction)) {
       undirectedCodes.push(route.code);
+    }
     lines.push(
       buildFeedLine(route, assignDirections(routeTrips, swapDirections))
     );
   }
 
+  const warnings = [...calendars.warnings, ...stops.warnings];
   if (emptyCodes.length > 0) {
     warnings.push(
       `Routes without a usable trip were left out: ${emptyCodes.join(', ')}.`

@@ -1,6 +1,8 @@
 // Reads a feed's stops.
 
 import type { StopInput } from '../../timetable/timetableInput';
+import { parseDegrees } from '../sheets/numberCells';
+import { CellError } from '../sheets/sheetProblems';
 import { readRowsById, type Feed, type FeedRow } from './feedTables';
 import {
   cleanFeedText,
@@ -8,9 +10,22 @@ import {
   removeHouseNumber,
 } from './feedText';
 
-function parseCoordinate(text: string, maxDegrees: number): number | null {
-  const degrees = Number(text.replace(',', '.'));
-  return text && Math.abs(degrees) <= maxDegrees ? degrees : null;
+type Position = Pick<StopInput, 'lat' | 'lng'>;
+
+const NO_POSITION: Position = { lat: null, lng: null };
+
+/** Null when a coordinate is unreadable or out of range. */
+function parsePosition(row: FeedRow<'stops.txt'>): Position | null {
+  try {
+    const lat = parseDegrees(row.stop_lat, 90);
+    const lng = parseDegrees(row.stop_lon, 180);
+    // Exporters write 0,0 for an unknown position.
+    if (!lat && !lng) return NO_POSITION;
+    return lat === null || lng === null ? null : { lat, lng };
+  } catch (error) {
+    if (error instanceof CellError) return null;
+    throw error;
+  }
 }
 
 /** GTFS has no street field: feeds put it in the name or the description. */
@@ -19,23 +34,23 @@ function findStreet(name: string, description: string): string {
   return convertToTitleCase(street === name ? description : street);
 }
 
-function parseStop(row: FeedRow<'stops.txt'>): StopInput {
-  const name = cleanFeedText(row.stop_name) || cleanFeedText(`#${row.stop_id}`);
-  const lat = parseCoordinate(row.stop_lat, 90);
-  const lng = parseCoordinate(row.stop_lon, 180);
-  // Exporters write 0,0 for an unknown position.
-  const isMapped = lat !== null && lng !== null && (lat !== 0 || lng !== 0);
-  return {
-    sourceId: cleanFeedText(row.stop_id),
-    name,
-    street: findStreet(name, cleanFeedText(row.stop_desc)),
-    district: null,
-    lat: isMapped ? lat : null,
-    lng: isMapped ? lng : null,
-  };
-}
-
-export async function readStops(feed: Feed): Promise<Map<string, StopInput>> {
-  const rowById = await readRowsById(feed, 'stops.txt', 'stop_id');
-  return new Map([...rowById].map(([id, row]) => [id, parseStop(row)]));
+export async function readStops(
+  feed: Feed
+): Promise<{ stopById: Map<string, StopInput>; warnings: string[] }> {
+  const stopById = new Map<string, StopInput>();
+  const unreadableIds: string[] = [];
+  for (const [id, row] of await readRowsById(feed, 'stops.txt', 'stop_id')) {
+    const name = cleanFeedText(row.stop_name) || cleanFeedText(`#${id}`);
+    const position = parsePosition(row);
+    if (!position) unreadableIds.push(id);
+    stopById.set(id, {
+      sourceId: cleanFeedText(id),
+      name,
+      street: findStreet(name, cleanFeedText(row.stop_desc)),
+      district: null,
+      ...(position ?? NO_POSITION),
+    });
+  }
+  const warning = `These stops have an unreadable stop_lat or stop_lon and get no pin on the map: ${unreadableIds.join(', ')}.`;
+  return { stopById, warnings: unreadableIds.length > 0 ? [warning] : [] };
 }

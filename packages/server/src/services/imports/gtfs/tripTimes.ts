@@ -58,7 +58,9 @@ function getTimeText(row: StopTimeRow): string {
 
 /** Groups the distinct rows by `stop_sequence`, in ascending order. */
 function groupBySequence(rows: StopTimeRow[]): StopTimeRow[][] {
-  const invalidRow = rows.find(row => !/^\d+$/.test(row.stop_sequence));
+  const invalidRow = rows.find(
+    row => !row.stop_sequence || !Number.isInteger(Number(row.stop_sequence))
+  );
   if (invalidRow) {
     throw new UnusableTripError(
       `stop_sequence "${invalidRow.stop_sequence}" is not a whole number`
@@ -128,10 +130,11 @@ export function parseTripTimes(
   let previousSeconds = 0;
   const visits = rows.map((row): StopVisit => {
     const stop = stopById.get(row.stop_id);
-    if (!stop)
+    if (!stop) {
       throw new UnusableTripError(
         `stop_id "${row.stop_id}" is not in stops.txt`
       );
+    }
     const time = getTimeText(row);
     if (!time) return { stop, seconds: null };
 
@@ -144,8 +147,9 @@ export function parseTripTimes(
   });
 
   const departureSeconds = visits[0]?.seconds ?? null;
-  if (departureSeconds === null)
+  if (departureSeconds === null) {
     throw new UnusableTripError('the first stop has no time');
+  }
   if (visits.at(-1)?.seconds === null) repairs.add(REPAIRS.noLastTime);
 
   const pattern = buildStopPattern(
@@ -189,7 +193,8 @@ export function expandFrequencies(
       departures.add(seconds);
     }
   }
-  if (departures.size === 0)
+  if (departures.size === 0) {
     throw new UnusableTripError('its frequencies give no departure');
+  }
   return [...departures].sort((left, right) => left - right);
 }

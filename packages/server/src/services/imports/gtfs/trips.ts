@@ -5,12 +5,12 @@ import type { Direction } from '@vaivem/shared';
 import { PayloadTooLargeError } from '../../errors';
 import type {
   CalendarInput,
+  StopInput,
   StopPatternInput,
 } from '../../timetable/timetableInput';
 import { groupBy } from '../../timetable/collections';
 import { readRowsById, type Feed, type FeedRow } from './feedTables';
 import { cleanFeedText } from './feedText';
-import { readStops } from './stops';
 import {
   expandFrequencies,
   parseTripTimes,
@@ -35,12 +35,19 @@ export interface TripNote {
   reason: string;
 }
 
+/** What the ids in trips.txt and stop_times.txt refer to. */
+interface TripReferences {
+  routeIds: Set<string>;
+  stopById: Map<string, StopInput>;
+  calendarById: Map<string, CalendarInput>;
+}
+
 const MAX_DEPARTURE_COUNT = 100_000;
 
 function parseDirection(directionId: string): Direction | null {
   if (directionId === '') return null;
-  if (directionId === '0') return 'outbound';
-  if (directionId === '1') return 'return';
+  if (Number(directionId) === 0) return 'outbound';
+  if (Number(directionId) === 1) return 'return';
   throw new UnusableTripError(
     `direction_id is "${directionId}" instead of 0 or 1`
   );
@@ -48,10 +55,8 @@ function parseDirection(directionId: string): Direction | null {
 
 export async function readTrips(
   feed: Feed,
-  routeIds: Set<string>,
-  calendarById: Map<string, CalendarInput>
+  { routeIds, stopById, calendarById }: TripReferences
 ): Promise<{ trips: FeedTrip[]; skippedTrips: TripNote[] }> {
-  const stopById = await readStops(feed);
   const rowById = await readRowsById(feed, 'trips.txt', 'trip_id');
   const stopTimesByTripId = groupBy(
     await feed.readTable('stop_times.txt'),
@@ -80,10 +85,11 @@ export async function readTrips(
       );
     }
     const calendar = calendarById.get(row.service_id);
-    if (!calendar)
+    if (!calendar) {
       throw new UnusableTripError(
         `service_id "${row.service_id}" has no calendar`
       );
+    }
     const times = parseTripTimes(
       stopTimesByTripId.get(row.trip_id) ?? [],
       stopById

@@ -32,8 +32,9 @@ export function createColumnMatcher<Column extends string>({
 }: SheetLayout<Column>): (cell: string) => Column | undefined {
   const columnByName = new Map<string, Column>();
   for (const column in headerNames) {
-    for (const name of headerNames[column])
+    for (const name of headerNames[column]) {
       columnByName.set(normalizeHeader(name), column);
+    }
   }
   return cell => columnByName.get(normalizeHeader(cell));
 }

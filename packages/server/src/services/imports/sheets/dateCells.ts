@@ -58,8 +58,9 @@ export function parseMonth(text: string): string {
   const isYearFirst = parts[0]?.length === 4;
   if (parts.length === 2) parts.splice(isYearFirst ? 2 : 0, 0, '1');
   const date = buildDateFromParts(parts);
-  if (!date?.endsWith('-01'))
+  if (!date?.endsWith('-01')) {
     throw createFormatError(text, 'a month such as 2027-01, 01/2027 or jan/27');
+  }
   return date.slice(0, 7);
 }
 
@@ -80,11 +81,12 @@ export function parseDueDate(
 ): string {
   const parts = splitDate(text);
   const date = buildDateFromParts(parts);
-  if (!date)
+  if (!date) {
     throw createFormatError(
       text,
       'a date such as 31/01/2027 (day first) or 2027-01-31'
     );
+  }
 
   const [first, second, year] = parts;
   const monthFirstDate = buildDate(year, first, second);
@@ -117,7 +119,8 @@ export function matchTime(text: string): number | null {
 /** Seconds after midnight; null for a blank cell. */
 export function parseTime(text: string): number | null {
   const seconds = matchTime(text);
-  if (seconds === null && !isBlank(text))
+  if (seconds === null && !isBlank(text)) {
     throw createFormatError(text, 'a time such as 06:30 or 6h30');
+  }
   return seconds;
 }

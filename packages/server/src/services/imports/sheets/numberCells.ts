@@ -28,8 +28,9 @@ export function parseAmountCents(cell: string): number {
   const cents =
     100 *
     parseDecimal(groupSeparator ? text.replaceAll(groupSeparator, '') : text);
-  if (!Number.isFinite(cents))
+  if (!Number.isFinite(cents)) {
     throw createFormatError(cell, 'an amount such as 1024.10 or R$ 1.024,10');
+  }
   if (Math.abs(cents - Math.round(cents)) > CENT_TOLERANCE) {
     throw new CellError(
       `"${cell}" has a fraction of a cent. Round it to two decimals.`

@@ -1,5 +1,4 @@
-// Reads the data rows of a CSV file or an xlsx workbook, leaving out titles,
-// empty rows, repeated headers and totals.
+// Reads the data rows of a CSV file or an xlsx workbook.
 
 import { InvalidInputError, PayloadTooLargeError } from '../../errors';
 import { formatColumnLetters } from '../files/cellAddress';
@@ -14,6 +13,7 @@ import {
   type SheetHeader,
   type SheetLayout,
 } from './columns';
+import { splitDataRows } from './dataRows';
 import { SheetProblems, type SheetRow } from './sheetProblems';
 
 interface Sheet<Column extends string> {
@@ -29,8 +29,6 @@ const MAX_ROW_COUNT = 100_000;
 const ZIP_SIGNATURE = '504b0304';
 // The container of .xls files and of password-protected workbooks.
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
-const TOTAL_LABEL = /^(?:(?:sub)?tota(?:ls?|is)|soma)(?: geral)?:?$/i;
-const NUMERIC_CELL = /^[-\d\s.,R$]+$/;
 
 /** The format is told by the content, whatever the file's extension. */
 async function readWorksheets<Column extends string>(
@@ -69,8 +67,9 @@ function checkHeader<Column extends string>(
     return `Columns ${formatColumnLetters(firstIndex)} and ${formatColumnLetters(index)} both mean ${describeColumns([column], layout)}; rename or delete one.`;
   });
   const missingColumns = listMissingColumns(header, layout);
-  if (missingColumns.length > 0)
+  if (missingColumns.length > 0) {
     causes.push(`Missing columns: ${describeColumns(missingColumns, layout)}.`);
+  }
   if (causes.length > 0) {
     throw new InvalidInputError(
       `The header in ${location} cannot be used. ${causes.join(' ')}`
@@ -78,16 +77,17 @@ function checkHeader<Column extends string>(
   }
 }
 
-function isDataRow(cells: string[], header: SheetHeader<string>): boolean {
-  const filledCells = cells.filter(Boolean);
-  const labels = filledCells.filter(cell => !NUMERIC_CELL.test(cell));
-  const isRepeatedHeader = header.columns.every(
-    (column, index) => !column || cells[index] === header.cells[index]
-  );
-  return (
-    filledCells.length > 0 &&
-    !isRepeatedHeader &&
-    !TOTAL_LABEL.test(labels.join(' '))
+/** An unquoted separator inside a value shifts the cells after it. */
+function checkRowLength<Column extends string>(
+  row: SheetRow<Column>,
+  problems: SheetProblems<Column>
+): void {
+  const lastIndex = row.cells.findLastIndex(Boolean);
+  if (lastIndex < row.header.cells.length) return;
+  problems.addProblem(
+    row,
+    lastIndex,
+    `"${row.cells[lastIndex]}" is past the last column of the header. Name the column, or put quotes around a value that contains the separator.`
   );
 }
 
@@ -119,14 +119,13 @@ export async function readSheet<Column extends string>(
     const prefix = worksheets.length > 1 ? `sheet "${worksheet.name}", ` : '';
     checkHeader(header, layout, `${prefix}row ${header.rowIndex + 1}`);
     hasHeader = true;
-    for (const [rowIndex, cells] of worksheet.rows.entries()) {
-      if (rowIndex <= header.rowIndex || !isDataRow(cells, header)) continue;
-      rows.push({
-        index: rows.length,
-        location: `${prefix}row ${rowIndex + 1}`,
-        header,
-        cells,
-      });
+    const { dataRows, footnotes } = splitDataRows(worksheet.rows, header);
+    for (const { rowNumber, cells } of dataRows) {
+      const location = `${prefix}row ${rowNumber}`;
+      rows.push({ index: rows.length, location, header, cells });
+    }
+    for (const { rowNumber, cells } of footnotes) {
+      warnings.push(`Ignored ${prefix}row ${rowNumber}: "${cells[0]}".`);
     }
   }
 
@@ -135,8 +134,9 @@ export async function readSheet<Column extends string>(
       `The file has no header row with the columns ${describeColumns(layout.requiredColumns, layout)}.`
     );
   }
-  if (rows.length === 0)
+  if (rows.length === 0) {
     throw new InvalidInputError('The sheet has a header but no rows below it.');
+  }
   if (rows.length > MAX_ROW_COUNT) {
     throw new PayloadTooLargeError(
       `The sheet has more than the limit of ${MAX_ROW_COUNT} rows.`
@@ -144,15 +144,7 @@ export async function readSheet<Column extends string>(
   }
 
   const problems = new SheetProblems<Column>();
-  for (const row of rows) {
-    const lastIndex = row.cells.findLastIndex(Boolean);
-    if (lastIndex < row.header.cells.length) continue;
-    problems.addProblem(
-      row,
-      lastIndex,
-      `"${row.cells[lastIndex]}" is past the last column of the header. Name the column, or put quotes around a value that contains the separator.`
-    );
-  }
+  for (const row of rows) checkRowLength(row, problems);
   return { rows, problems, warnings };
 }
 

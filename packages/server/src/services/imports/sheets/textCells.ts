@@ -30,16 +30,18 @@ export function parseOptionalText(
   cell: string,
   maxLength: number = MAX_NAME_LENGTH
 ): string {
-  const text = cleanText(cell);
-  if (FORMULA_ERROR.test(text))
+  const text = isBlank(cell) ? '' : cleanText(cell);
+  if (FORMULA_ERROR.test(text)) {
     throw new CellError(`"${text}" is a formula error.`);
+  }
   if (UNREADABLE_CHARACTER.test(text)) {
     throw new CellError(
       `"${text}" has a control character or one that was lost in saving. Type it again.`
     );
   }
-  if (countCharacters(text) > maxLength)
+  if (countCharacters(text) > maxLength) {
     throw new CellError(`The text is longer than ${maxLength} characters.`);
+  }
   return text;
 }
 
@@ -72,7 +74,7 @@ export function describeLostZeros(code: string, storedCode: string): string {
   return `"${code}" differs from the existing "${storedCode}" only in leading zeros, which Excel drops. Format the column as text and enter ${storedCode}.`;
 }
 
-/** Matches `keywords` ignoring case, accents and punctuation. */
+/** Matches `keywords` ignoring case, accents and all punctuation but "?". */
 export function createKeywordParser<Value extends string>(
   keywords: Record<Value, RegExp>,
   expectation: string
@@ -80,7 +82,7 @@ export function createKeywordParser<Value extends string>(
   return text => {
     const keyword = normalizeText(text.normalize('NFKC'));
     for (const value in keywords) {
-      if (keywords[value].test(keyword)) return value;
+      if (keywords[value].test(keyword) && !text.includes('?')) return value;
     }
     throw createFormatError(text, expectation);
   };

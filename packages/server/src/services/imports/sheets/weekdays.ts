@@ -62,8 +62,9 @@ export function parseWeekdays(text: string): number[] {
       );
     }
     const dayCount = ((last - first + 7) % 7) + 1;
-    for (let offset = 0; offset < dayCount; offset += 1)
+    for (let offset = 0; offset < dayCount; offset += 1) {
       weekdays.add(((first + offset - 1) % 7) + 1);
+    }
   }
 
   const [first = 0, second = 0] = weekdays;

@@ -43,18 +43,20 @@ function parsePosition(
 ): Pick<StopInput, 'lat' | 'lng'> {
   const lat = problems.parseCell(row, 'lat', text => parseDegrees(text, 90));
   const lng = problems.parseCell(row, 'lng', text => parseDegrees(text, 180));
-  if (lat && lng === null)
+  if (lat && lng === null) {
     problems.addProblem(
       row,
       'lat',
       'The latitude has no longitude. Enter both or neither.'
     );
-  if (lng && lat === null)
+  }
+  if (lng && lat === null) {
     problems.addProblem(
       row,
       'lng',
       'The longitude has no latitude. Enter both or neither.'
     );
+  }
   // 0,0 is what a lookup formula gives for an unknown position.
   return lat || lng
     ? { lat: lat ?? null, lng: lng ?? null }
