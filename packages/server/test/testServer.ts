@@ -8,6 +8,7 @@ import { startMailCatcher } from '../../../dev/server/mailCatcher';
 import { createLogger } from '../src/adapters/logger';
 import { createSmtpMailer } from '../src/adapters/smtpMailer';
 import { readServerSettings } from '../src/config/settings';
+import type { Database } from '../src/database/schema';
 import { findOrCreateUserId, updateUser } from '../src/services/account/users';
 import { createSession } from '../src/services/auth/sessions';
 import { publishChange } from '../src/services/changes';
@@ -15,6 +16,8 @@ import type { ServerDependencies } from '../src/services/context';
 import { createStaffKey } from '../src/services/staff/staffKeys';
 import { startServer } from '../src/startServer';
 import { TestClock } from './testClock';
+
+const DEADLOCK_SQLSTATE = '40P01';
 
 interface TestServerOptions {
   /** Overrides settings. With DATABASE_URL, the server joins that database. */
@@ -28,6 +31,19 @@ export type TestPassenger = Awaited<ReturnType<TestServer['createPassenger']>>;
 
 export function createUniqueEmail() {
   return `passenger-${randomUUID()}@example.com`;
+}
+
+async function truncateTables(db: Database) {
+  const tableNames = (await db.introspection.getTables())
+    .filter(({ schema, name }) => schema === 'public' && name !== 'staff_keys')
+    .map(({ name }) => sql.table(name));
+  try {
+    await sql`truncate ${sql.join(tableNames)}`.execute(db);
+  } catch (error) {
+    // A job or a late request can lock the same tables in another order.
+    if (error.code !== DEADLOCK_SQLSTATE) throw error;
+    await truncateTables(db);
+  }
 }
 
 export async function startTestServer({
@@ -106,13 +122,7 @@ export async function startTestServer({
 
     /** Empties every table but the staff keys and the migration history. */
     async deleteAllData() {
-      const tables = await context.db.introspection.getTables();
-      const tableNames = tables
-        .filter(
-          ({ schema, name }) => schema === 'public' && name !== 'staff_keys'
-        )
-        .map(({ name }) => sql.table(name));
-      await sql`truncate ${sql.join(tableNames)}`.execute(context.db);
+      await truncateTables(context.db);
       await publishChange(context.db, { kind: 'timetable' });
       await server.instance.changeFeed.flush();
     },
