@@ -141,6 +141,23 @@ test('a communication switch saves at once', async ({
   await expect(app.getVisibleText('Holidays, daily summary')).toBeVisible();
 });
 
+test('switching on a push category registers the device', async ({
+  app,
+  page,
+  server,
+  passenger,
+}) => {
+  await app.open(passenger);
+  await openProfileScreen(app, 'Communication');
+  await page.getByRole('switch', { name: 'Holidays' }).click();
+
+  await expect
+    .poll(() =>
+      server.context.db.selectFrom('pushTokens').select('userId').execute()
+    )
+    .toEqual([{ userId: passenger.id }]);
+});
+
 test('a switch that cannot be saved reverts and says why', async ({
   app,
   page,

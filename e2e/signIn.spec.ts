@@ -36,7 +36,7 @@ test('Profile setup returns until the name and phone exist', async ({
   await getField(app, 'Phone').fill('91234-5678');
   await app.pressButton('Continue');
   await expect(app.page.getByRole('alert')).toHaveText([
-    /^Enter your name/,
+    'Enter your name.',
     'Enter your phone number with its area code.',
   ]);
 

@@ -46,8 +46,10 @@ const phoneSchema = z
     return z.NEVER;
   });
 
+export const MAX_USER_NAME_LENGTH = 120;
+
 export const personalDataSchema = z.object({
-  name: createSingleLineSchema({ max: 120 }),
+  name: createSingleLineSchema({ max: MAX_USER_NAME_LENGTH }),
   phone: phoneSchema,
 });
 

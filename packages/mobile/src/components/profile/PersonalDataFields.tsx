@@ -1,6 +1,11 @@
 // The name and phone fields of Profile setup and Personal data.
 
-import { formatPhone, normalizePhone, type User } from '@vaivem/shared';
+import {
+  formatPhone,
+  MAX_USER_NAME_LENGTH,
+  normalizePhone,
+  type User,
+} from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../common/FormTextField';
@@ -33,6 +38,7 @@ export function PersonalDataFields({
         nextFieldName="phone"
         label={t('personalData.name')}
         invalidMessage={t('personalData.invalidName')}
+        maxLength={MAX_USER_NAME_LENGTH}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}

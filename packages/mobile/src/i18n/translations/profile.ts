@@ -24,7 +24,7 @@ export const profile = defineTranslations(
       email: 'E-mail',
       emailNote:
         'You sign in and receive invoices with this address, so it cannot be changed here.',
-      invalidName: 'Enter your name, in up to 120 characters.',
+      invalidName: 'Enter your name.',
       invalidPhone: 'Enter your phone number with its area code.',
       saved: 'Personal data saved',
     },
@@ -119,7 +119,7 @@ export const profile = defineTranslations(
       email: 'E-mail',
       emailNote:
         'Você entra e recebe faturas com este e-mail, por isso ele não pode ser alterado aqui.',
-      invalidName: 'Digite seu nome, com até 120 caracteres.',
+      invalidName: 'Digite seu nome.',
       invalidPhone: 'Digite seu telefone com DDD.',
       saved: 'Dados pessoais salvos',
     },

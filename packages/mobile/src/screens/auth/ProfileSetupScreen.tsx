@@ -16,6 +16,7 @@ import {
   PersonalDataFields,
 } from '../../components/profile/PersonalDataFields';
 import { useAccountActions } from '../../hooks/useAccountActions';
+import { useAccountSync } from '../../hooks/useAccountSync';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useUser } from '../../hooks/useUser';
@@ -63,6 +64,8 @@ function ProfileSetupForm({ user }: { user: User }): ReactElement {
 
 export function ProfileSetupScreen(): ReactElement {
   const user = useUser().data;
+  // The profile can be completed on another device.
+  useAccountSync();
   return <ScreenFrame>{user && <ProfileSetupForm user={user} />}</ScreenFrame>;
 }
 

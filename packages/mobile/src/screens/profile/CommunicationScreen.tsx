@@ -54,9 +54,13 @@ function PushWarning(): ReactElement | null {
 
 interface PreferenceSwitchesProps {
   group: typeof PUSH_PREFERENCES | typeof EMAIL_PREFERENCES;
+  onSwitchOn?: () => void;
 }
 
-function PreferenceSwitches({ group }: PreferenceSwitchesProps): ReactElement {
+function PreferenceSwitches({
+  group,
+  onSwitchOn,
+}: PreferenceSwitchesProps): ReactElement {
   const { t } = useTranslation('profile');
   const { preferences, updatePreferences } = usePreferences();
   return (
@@ -68,7 +72,10 @@ function PreferenceSwitches({ group }: PreferenceSwitchesProps): ReactElement {
           title={t(`communication.names.${name}`)}
           subtitle={t(`communication.descriptions.${name}`)}
           isOn={preferences?.[name] ?? false}
-          onChange={isOn => updatePreferences({ [name]: isOn })}
+          onChange={isOn => {
+            updatePreferences({ [name]: isOn });
+            if (isOn) onSwitchOn?.();
+          }}
         />
       ))}
     </RowGroup>
@@ -78,6 +85,7 @@ function PreferenceSwitches({ group }: PreferenceSwitchesProps): ReactElement {
 export function CommunicationScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const { resource } = usePreferences();
+  const { requestPermission } = usePushPermission();
   const email = useUser().data?.email;
 
   return (
@@ -91,7 +99,10 @@ export function CommunicationScreen(): ReactElement {
               title={t('communication.pushSection')}
               note={t('communication.pushNote')}
             >
-              <PreferenceSwitches group={PUSH_PREFERENCES} />
+              <PreferenceSwitches
+                group={PUSH_PREFERENCES}
+                onSwitchOn={requestPermission}
+              />
             </Section>
             <Section
               title={t('communication.emailSection')}
