@@ -53,6 +53,21 @@ export default defineConfig(
     rules: { 'no-console': 'error' },
   },
   {
+    name: 'server settings',
+    files: ['packages/server/src/**'],
+    ignores: ['packages/server/src/config/**', ...TEST_FILES],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'process',
+          property: 'env',
+          message: 'Only config/ reads the environment.',
+        },
+      ],
+    },
+  },
+  {
     name: 'react',
     files: ['packages/mobile/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },

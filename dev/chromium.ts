@@ -27,6 +27,6 @@ function findChromium(): string {
 export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
   };
 }

@@ -96,6 +96,15 @@ export class AppDriver {
 
   /** Emulates the phone's text size setting; call it before `open`. */
   async scaleText(scale: number) {
+    // react-native-web always reports a font scale of 1.
+    await this.page.route('**/assets/*.js', async route => {
+      const response = await route.fetch();
+      const body = (await response.text()).replaceAll(
+        'fontScale:1,',
+        `fontScale:${scale},`
+      );
+      await route.fulfill({ response, body });
+    });
     await this.page.addInitScript(factor => {
       const scaledElements = new WeakSet();
       new MutationObserver(() => {

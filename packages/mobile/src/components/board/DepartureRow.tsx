@@ -116,7 +116,7 @@ export const DepartureRow = memo(function DepartureRow({
             variant="label"
             font="regular"
             color="secondary"
-            numberOfLines={2}
+            numberOfLines={trip.delayMinutes > 0 ? 1 : 2}
             style={styles.itinerary}
           >
             {trip.delayMinutes > 0 && (

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   },
   filled: {
     minHeight: sizes.control,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },

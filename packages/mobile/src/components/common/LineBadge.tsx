@@ -16,7 +16,7 @@ function getBadgeColor(code: string): string {
   const { backgrounds } = lineBadgeColors;
   let hash = 0;
   for (const character of code)
-    hash = (hash * 31 + character.charCodeAt(0)) % 9973;
+    hash = ((hash + character.charCodeAt(0)) * 131) % 401;
   return backgrounds[hash % backgrounds.length] ?? backgrounds[0];
 }
 

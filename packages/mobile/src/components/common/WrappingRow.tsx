@@ -2,13 +2,19 @@
 // large text leaves no room, instead of being clipped.
 
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { spacing } from '../../theme/tokens';
 
 interface WrappingRowProps {
   children: ReactNode;
   trailing: ReactNode;
-  /** The narrowest the content gets before `trailing` wraps. */
+  /** The narrowest the content gets before `trailing` wraps, at text scale 1. */
   minContentWidth?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,9 +25,12 @@ export function WrappingRow({
   minContentWidth = 120,
   style,
 }: WrappingRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.content, { flexBasis: minContentWidth }]}>
+      <View
+        style={[styles.content, { flexBasis: minContentWidth * fontScale }]}
+      >
         {children}
       </View>
       {trailing}

@@ -62,14 +62,7 @@ export function TripSummaryCard({
         <WrappingRow
           style={styles.headingBody}
           minContentWidth={150}
-          trailing={
-            <View style={styles.chips}>
-              <TripStatusChip trip={trip} />
-              {hasHiddenProgress && (
-                <TripStatusChip trip={{ ...trip, status: trip.progress }} />
-              )}
-            </View>
-          }
+          trailing={<TripStatusChip trip={trip} />}
         >
           <Text role="heading" variant="row">
             {t('destination', { destination: trip.destination })}
@@ -86,14 +79,23 @@ export function TripSummaryCard({
       </View>
 
       <View>
-        {stop && (
-          <Text variant="secondary">
-            {joinTexts([stopRole, stop.name, formatOtherDay(estimatedTime)])}
-          </Text>
-        )}
+        <WrappingRow
+          trailing={
+            hasHiddenProgress && (
+              <TripStatusChip trip={{ ...trip, status: trip.progress }} />
+            )
+          }
+        >
+          {stop && (
+            <Text variant="secondary">
+              {joinTexts([stopRole, stop.name, formatOtherDay(estimatedTime)])}
+            </Text>
+          )}
+        </WrappingRow>
         <View style={styles.countdownRow}>
           <Text
             variant="monoTitle"
+            maxFontSizeMultiplier={1.3}
             color={isCancelled ? 'bad' : COUNTDOWN_COLORS[countdown.kind]}
             role="timer"
             aria-label={speakCountdown(countdown) ?? undefined}
@@ -127,12 +129,13 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headingBody: { flex: 1 },
-  chips: { alignItems: 'flex-end', gap: spacing.xs },
+
   countdownRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    paddingTop: spacing.xs,
   },
 });

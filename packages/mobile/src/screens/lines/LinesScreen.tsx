@@ -13,7 +13,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { SearchField } from '../../components/common/SearchField';
@@ -114,14 +114,18 @@ export function LinesScreen(): ReactElement {
           <View style={layoutStyles.gutter}>{renderEmptyList()}</View>
         }
       />
-      <View style={layoutStyles.gutter}>
+      <ScrollView
+        style={styles.offer}
+        contentContainerStyle={layoutStyles.gutter}
+      >
         <PushOffer />
-      </View>
+      </ScrollView>
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  offer: { flexGrow: 0, maxHeight: '35%' },
   controls: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -10,7 +10,7 @@ import { useCapabilities } from '../../context/AppContext';
 import { buildMapScene } from '../../helpers/mapScene';
 import { radii, spacing } from '../../theme/tokens';
 
-const MAP_INSETS = { top: 56, right: 32, bottom: 32, left: 32 };
+const MAP_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface InlineTripMapProps {
   trip: Trip;
