@@ -7,18 +7,20 @@ import {
 } from 'pdfjs-dist';
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 
-const PIXELS_PER_POINT = 3;
-const PAGE_STYLE =
-  'display: block; width: min(100%, 640px); margin: 0 auto 8px';
+const MAX_PAGE_WIDTH = 640;
+const PAGE_MARGIN = 12;
 
 GlobalWorkerOptions.workerSrc = workerUrl;
 
 async function renderPdfPage(page: PDFPageProxy): Promise<HTMLCanvasElement> {
-  const viewport = page.getViewport({ scale: PIXELS_PER_POINT });
+  const width = Math.min(window.innerWidth - 2 * PAGE_MARGIN, MAX_PAGE_WIDTH);
+  const scale =
+    (width * window.devicePixelRatio) / page.getViewport({ scale: 1 }).width;
+  const viewport = page.getViewport({ scale });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
-  canvas.style.cssText = PAGE_STYLE;
+  canvas.style.cssText = `display: block; width: ${width}px; max-width: 100%; margin: ${PAGE_MARGIN}px auto`;
 
   const canvasContext = canvas.getContext('2d');
   if (!canvasContext) throw new Error('The canvas has no 2D context.');

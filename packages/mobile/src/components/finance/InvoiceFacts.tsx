@@ -40,7 +40,7 @@ export function InvoiceFacts({
   const { formatCalendarDate } = useTimeFormat();
   const utcOffsets = useUtcOffsets();
   const formatDate = (date: string): string =>
-    formatCalendarDate(date, t('dateFormats.long'));
+    formatCalendarDate(date, t('dateFormats.withYear'));
   const paidDate =
     invoice.paidAt &&
     getWallClock(Date.parse(invoice.paidAt), utcOffsets).format('YYYY-MM-DD');

@@ -49,7 +49,7 @@ export function useInvoiceTexts(invoice: Invoice): InvoiceTexts {
       month,
       amount,
       status: t(`status.${status}`),
-      date: formatCalendarDate(dueDate, t('dateFormats.long')),
+      date: formatCalendarDate(dueDate, t('dateFormats.spoken')),
     }),
   };
 }

@@ -8,8 +8,9 @@ export const finance = defineTranslations(
     // dayjs templates.
     dateFormats: {
       month: 'MMMM YYYY',
-      short: 'D MMM',
-      long: 'D MMMM YYYY',
+      short: 'D\u00a0MMM',
+      withYear: 'D MMM YYYY',
+      spoken: 'D MMMM YYYY',
     },
     status: { open: 'Open', overdue: 'Overdue', paid: 'Paid' },
     due: {
@@ -35,7 +36,7 @@ export const finance = defineTranslations(
     empty: {
       title: 'No invoices yet',
       message:
-        'Your monthly fees will appear here when the operator issues them to your e-mail address.',
+        'Monthly fees that the operator issues to your e-mail address will appear here.',
     },
     allPaid: {
       title: "You're all paid up",
@@ -44,7 +45,7 @@ export const finance = defineTranslations(
     detail: {
       title: 'Invoice',
       overdueNotice:
-        'You can still pay this invoice. If your bank refuses the code or the slip, ask the operator for a new one.',
+        'You can still pay this invoice. If your bank refuses it, ask the operator to reissue it.',
       facts: 'Details',
       issuer: 'Issued by',
       reference: 'Reference',
@@ -76,8 +77,9 @@ export const finance = defineTranslations(
     title: 'Financeiro',
     dateFormats: {
       month: 'MMMM [de] YYYY',
-      short: 'D MMM',
-      long: 'D [de] MMMM [de] YYYY',
+      short: 'D\u00a0MMM',
+      withYear: 'DD/MM/YYYY',
+      spoken: 'D [de] MMMM [de] YYYY',
     },
     status: { open: 'Em aberto', overdue: 'Vencida', paid: 'Paga' },
     due: {
@@ -124,7 +126,7 @@ export const finance = defineTranslations(
       title: 'Como pagar com Pix',
       copy: 'Copie o código.',
       paste: 'No app do seu banco, escolha Pix Copia e Cola e cole o código.',
-      confirm: 'Confira o recebedor e o valor e confirme.',
+      confirm: 'Confira o recebedor e o valor antes de confirmar.',
     },
     slip: {
       title: '2ª via do boleto',

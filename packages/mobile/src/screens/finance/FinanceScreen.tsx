@@ -3,7 +3,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Invoice } from '@vaivem/shared';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/common/Divider';
@@ -12,10 +12,7 @@ import { layoutStyles } from '../../components/common/layoutStyles';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { AllPaidCard } from '../../components/finance/AllPaidCard';
 import { InvoiceRow } from '../../components/finance/InvoiceRow';
-import {
-  arrangeInvoices,
-  type InvoiceListItem,
-} from '../../helpers/invoiceList';
+import { groupInvoices } from '../../helpers/invoiceGroups';
 import { useInvoices } from '../../hooks/useInvoices';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../navigation/types';
@@ -35,7 +32,7 @@ export function FinanceScreen({
   const { t } = useTranslation('finance');
   const invoices = useInvoices();
   const pullToRefresh = usePullToRefresh(invoices.refetch);
-  const { mostUrgent, items } = arrangeInvoices(invoices.data ?? []);
+  const { mostUrgent, otherUnpaid, paid } = groupInvoices(invoices.data ?? []);
 
   function openDetail({ id }: Invoice): void {
     navigation.navigate('InvoiceDetail', { invoiceId: id });
@@ -45,7 +42,7 @@ export function FinanceScreen({
     if (!invoices.data) return <ResourcePlaceholder resource={invoices} />;
     if (mostUrgent)
       return <InvoiceHero invoice={mostUrgent} onOpenDetail={openDetail} />;
-    if (items.length > 0) return <AllPaidCard />;
+    if (paid.length > 0) return <AllPaidCard />;
     return (
       <EmptyState
         icon={ReceiptText}
@@ -55,18 +52,19 @@ export function FinanceScreen({
     );
   }
 
-  function renderItem({ item }: { item: InvoiceListItem }): ReactElement {
+  function renderRow(invoice: Invoice, indexInSection: number): ReactElement {
+    const section = invoice.status === 'paid' ? 'paid' : 'unpaid';
     return (
       <View style={COLUMN_STYLE}>
-        {item.isFirstInSection ? (
+        {indexInSection === 0 ? (
           <SectionHeader
-            title={t(`sections.${item.section}`)}
+            title={t(`sections.${section}`)}
             style={styles.sectionHeader}
           />
         ) : (
           <Divider />
         )}
-        <InvoiceRow invoice={item.invoice} onPress={openDetail} />
+        <InvoiceRow invoice={invoice} onPress={openDetail} />
       </View>
     );
   }
@@ -75,16 +73,21 @@ export function FinanceScreen({
     <DetailScreen title={t('title')}>
       <FlashList
         {...pullToRefresh}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={item => item.invoice.id}
+        data={paid}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        keyExtractor={invoice => invoice.id}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={[COLUMN_STYLE, styles.header]}>
-            <StaleBanner resource={invoices} />
-            {renderHero()}
-          </View>
+          <>
+            <View style={[COLUMN_STYLE, styles.header]}>
+              <StaleBanner resource={invoices} />
+              {renderHero()}
+            </View>
+            {otherUnpaid.map((invoice, index) => (
+              <Fragment key={invoice.id}>{renderRow(invoice, index)}</Fragment>
+            ))}
+          </>
         }
       />
     </DetailScreen>

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { layoutStyles } from '../../components/common/layoutStyles';
 import { ScreenFooter } from '../../components/common/ScreenFooter';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { useSpokenMessage } from '../../components/common/useSpokenMessage';
@@ -17,6 +16,7 @@ import { useInvoiceTexts } from '../../components/finance/useInvoiceTexts';
 import { useCapabilities } from '../../context/AppContext';
 import { useCopyPixCode } from '../../hooks/useCopyPixCode';
 import { useSlipLoading } from '../../hooks/useSlipLoading';
+import { createThemedStyles } from '../../theme/ThemeContext';
 
 interface SlipDocumentProps {
   invoice: Invoice;
@@ -24,6 +24,7 @@ interface SlipDocumentProps {
 
 export function SlipDocument({ invoice }: SlipDocumentProps): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
+  const styles = useStyles();
   const { SlipViewer } = useCapabilities();
   const { month } = useInvoiceTexts(invoice);
   const copyPixCode = useCopyPixCode();
@@ -45,7 +46,7 @@ export function SlipDocument({ invoice }: SlipDocumentProps): ReactElement {
           />
         </ScrollContent>
       ) : (
-        <View style={layoutStyles.fill}>
+        <View style={styles.viewer}>
           {state.format && (
             <SlipViewer
               url={invoice.slipUrl}
@@ -68,3 +69,12 @@ export function SlipDocument({ invoice }: SlipDocumentProps): ReactElement {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewer: {
+    flex: 1,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.inset,
+  },
+}));
