@@ -2,10 +2,11 @@
 // and compiles them to Hermes bytecode. It needs no SDK and no settings.
 // Arguments, such as `--max-workers 2`, are passed to `react-native bundle`.
 
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { z } from 'zod';
 import { findBundleProblems } from './bundleSources';
 
@@ -20,6 +21,7 @@ const HERMESC_PATH_BY_HOST: Partial<Record<string, string>> = {
   'win32-x64': 'hermesc/win64-bin/hermesc.exe',
 };
 
+const runCommand = promisify(execFile);
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 function resolvePackageFile(packageName: string, filePath: string): string {
@@ -36,8 +38,12 @@ function printFileSize(filePath: string): void {
   );
 }
 
-function buildBundle(platform: string, bundlePath: string): void {
-  execFileSync(
+/** Resolves to the bundle's path. */
+async function buildBundle(platform: string): Promise<string> {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'main.jsbundle');
+  mkdirSync(path.dirname(bundlePath), { recursive: true });
+  console.log(`Bundling for ${platform}...`);
+  await runCommand(
     process.execPath,
     [
       resolvePackageFile('react-native', 'cli.js'),
@@ -52,9 +58,10 @@ function buildBundle(platform: string, bundlePath: string): void {
       `--assets-dest=${path.dirname(bundlePath)}`,
       ...process.argv.slice(2),
     ],
-    { cwd: APP_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] }
+    { cwd: APP_DIRECTORY }
   );
   printFileSize(bundlePath);
+  return bundlePath;
 }
 
 function checkBundle(bundlePath: string): void {
@@ -68,7 +75,7 @@ function checkBundle(bundlePath: string): void {
     throw new Error(`${bundlePath} ${problems.join('; ')}.`);
 }
 
-function compileBytecode(bundlePath: string): void {
+async function compileBytecode(bundlePath: string): Promise<void> {
   const host = `${process.platform}-${process.arch}`;
   const hermescPath = HERMESC_PATH_BY_HOST[host];
   if (!hermescPath) {
@@ -76,20 +83,20 @@ function compileBytecode(bundlePath: string): void {
     return;
   }
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(
-    resolvePackageFile('hermes-compiler', hermescPath),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' }
-  );
+  await runCommand(resolvePackageFile('hermes-compiler', hermescPath), [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
   printFileSize(bytecodePath);
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-for (const platform of ['android', 'ios']) {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'main.jsbundle');
-  mkdirSync(path.dirname(bundlePath), { recursive: true });
-  console.log(`Bundling for ${platform}...`);
-  buildBundle(platform, bundlePath);
+const bundlePaths = await Promise.all(['android', 'ios'].map(buildBundle));
+for (const bundlePath of bundlePaths) {
   checkBundle(bundlePath);
-  compileBytecode(bundlePath);
+  await compileBytecode(bundlePath);
 }

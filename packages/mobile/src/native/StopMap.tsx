@@ -8,13 +8,11 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Polyline, type LatLng, type Region } from 'react-native-maps';
+import MapView, { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapCamera, StopMapProps } from '../ports/stopMap';
 import { StopMapMarker } from './StopMapMarker';
 
-/** About 450 m, so a single stop does not zoom in to the maximum. */
-const MINIMUM_SPAN_DEGREES = 0.004;
 /** Added to `insets`, so the outermost pins are not clipped. */
 const EDGE_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
 
@@ -40,7 +38,7 @@ function MapInstance({
   const isMotionReduced = useReducedMotion();
 
   const fitCamera = useEffectEvent(() => {
-    mapRef.current?.fitToCoordinates(getCorners(getRegion(camera)), {
+    mapRef.current?.fitToCoordinates([camera.southWest, camera.northEast], {
       edgePadding: EDGE_PADDING,
       animated: hasFittedRef.current && !isMotionReduced,
     });
@@ -94,20 +92,10 @@ function MapInstance({
 }
 
 function getRegion({ southWest, northEast }: MapCamera): Region {
-  const latitudeSpan = northEast.latitude - southWest.latitude;
-  const longitudeSpan = northEast.longitude - southWest.longitude;
   return {
-    latitude: southWest.latitude + latitudeSpan / 2,
-    longitude: southWest.longitude + longitudeSpan / 2,
-    latitudeDelta: Math.max(latitudeSpan, MINIMUM_SPAN_DEGREES),
-    longitudeDelta: Math.max(longitudeSpan, MINIMUM_SPAN_DEGREES),
+    latitude: (southWest.latitude + northEast.latitude) / 2,
+    longitude: (southWest.longitude + northEast.longitude) / 2,
+    latitudeDelta: northEast.latitude - southWest.latitude,
+    longitudeDelta: northEast.longitude - southWest.longitude,
   };
-}
-
-/** The south-west and north-east corners of `region`. */
-function getCorners(region: Region): LatLng[] {
-  return [-0.5, 0.5].map(fraction => ({
-    latitude: region.latitude + fraction * region.latitudeDelta,
-    longitude: region.longitude + fraction * region.longitudeDelta,
-  }));
 }
