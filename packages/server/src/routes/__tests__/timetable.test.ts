@@ -156,6 +156,18 @@ describe('GET /board', () => {
     });
   });
 
+  test('the next departure breaks a tie by line code', async ({
+    server,
+    passenger,
+  }) => {
+    for (const code of ['10', '2']) {
+      const line = await createTestLine(server, { code });
+      await createTestTrip(server, line, { departsInMinutes: 800 });
+    }
+    const { body } = await passenger.api.get('/board');
+    expect(body.nextDeparture.lineCode).toBe('2');
+  });
+
   test('the next departure is never a cancelled trip', async ({
     server,
     passenger,

@@ -15,7 +15,7 @@ import {
 import { runWithTimetableLock } from './timetableLock';
 import { generateTrips } from './tripGeneration';
 
-export interface DayChange extends DayWithoutService {
+interface DayChange extends DayWithoutService {
   /** The number of trips that were removed or restored. */
   tripCount: number;
 }

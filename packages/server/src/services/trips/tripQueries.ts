@@ -6,7 +6,12 @@ import {
   MINUTE_MS,
   type Trip,
 } from '@vaivem/shared';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type AliasedRawBuilder,
+  type RawBuilder,
+  type SelectQueryBuilder,
+} from 'kysely';
 import type { Database, Tables } from '../../database/schema';
 import type { Clock } from '../../ports';
 import { getTimestamp } from '../context';
@@ -20,6 +25,15 @@ type TripQuery = SelectQueryBuilder<
   'trips' | 'lines' | 'stopPatterns' | 'stops',
   TripRow
 >;
+
+/** Formats in PostgreSQL: the driver's date parser dominates a large board. */
+function selectInstant<Column extends keyof Tables['trips']>(
+  column: Column
+): AliasedRawBuilder<string, Column> {
+  return sql<string>`to_char(
+    ${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+  )`.as(column);
+}
 
 /** Includes archived trips. */
 export function selectAllTrips(db: Database): TripQuery {
@@ -37,8 +51,8 @@ export function selectAllTrips(db: Database): TripQuery {
         case trips.direction when 'outbound' then lines.destination
         else stops.name end
       `.as('destination'),
-      'trips.scheduledDeparture',
-      'trips.estimatedDeparture',
+      selectInstant('scheduledDeparture'),
+      selectInstant('estimatedDeparture'),
       'trips.delayMinutes',
       'trips.progress',
       'trips.lastStopSequence',
@@ -54,10 +68,21 @@ export function selectTrips(db: Database): TripQuery {
 
 export async function fetchTrips(query: TripQuery): Promise<Trip[]> {
   const rows = await query.execute();
-  return rows.map(row => {
-    const { isCancelled, ...trip } = row;
-    return { ...trip, status: deriveTripStatus(row) };
-  });
+  return rows.map(row => ({
+    id: row.id,
+    lineId: row.lineId,
+    lineCode: row.lineCode,
+    direction: row.direction,
+    destination: row.destination,
+    scheduledDeparture: row.scheduledDeparture,
+    estimatedDeparture: row.estimatedDeparture,
+    delayMinutes: row.delayMinutes,
+    status: deriveTripStatus(row),
+    progress: row.progress,
+    lastStopSequence: row.lastStopSequence,
+    stopPatternId: row.stopPatternId,
+    version: row.version,
+  }));
 }
 
 /**
