@@ -58,6 +58,8 @@ export function createViteConfig(
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // A cache that lacks a newly imported icon would reload the first page.
+      force: true,
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
         resolve: { extensions: EXTENSIONS },

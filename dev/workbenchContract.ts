@@ -1,5 +1,6 @@
 // The paths and payloads that the workbench and the dev server share.
 
+import { directionSchema, idSchema } from '@vaivem/shared';
 import { z } from 'zod';
 
 /** The API as the workbench's device reaches it; going offline cuts it. */
@@ -8,6 +9,13 @@ export const DEVICE_API_PATH = '/device-api';
 export const STAFF_API_PATH = '/staff-api';
 
 export const networkStateSchema = z.object({ isOnline: z.boolean() });
+
+export const tripFilterSchema = z.object({
+  direction: directionSchema,
+  group: z.enum(['departures', 'running']),
+  lineId: idSchema.optional(),
+});
+export type TripFilter = z.infer<typeof tripFilterSchema>;
 
 export interface InboxMail {
   id: number;

@@ -84,7 +84,7 @@ export class DevStack {
     const deviceNetwork = createDeviceNetwork();
     devApi.app.use(
       createWorkbenchRouter({
-        operator: settings.operator,
+        context,
         mails: mailCatcher.mails,
         deviceNetwork,
       })

@@ -1,15 +1,20 @@
-// The workbench's own routes: the operator, the inbox and the device's network.
+// The workbench's own routes: operator, trips, inbox and the device's network.
 
 import express, { Router } from 'express';
-import type { OperatorSettings } from '../../packages/server/src/config/settings';
-import { networkStateSchema, type InboxMail } from '../workbenchContract';
+import type { ServiceContext } from '../../packages/server/src/services/context';
+import {
+  networkStateSchema,
+  tripFilterSchema,
+  type InboxMail,
+} from '../workbenchContract';
 import type { DeviceNetwork } from './deviceNetwork';
 import type { CaughtMail } from './mailCatcher';
+import { listWorkbenchTrips } from './workbenchTrips';
 
 const INBOX_SIZE = 30;
 
 interface WorkbenchDependencies {
-  operator: OperatorSettings;
+  context: ServiceContext;
   mails: readonly CaughtMail[];
   deviceNetwork: DeviceNetwork;
 }
@@ -28,12 +33,17 @@ function serializeMail(mail: CaughtMail, index: number): InboxMail {
 }
 
 export function createWorkbenchRouter({
-  operator,
+  context,
   mails,
   deviceNetwork,
 }: WorkbenchDependencies): Router {
   return Router()
-    .get('/operator', (_request, response) => response.json(operator))
+    .get('/operator', (_request, response) => response.json(context.operator))
+    .get('/trips', async (request, response) => {
+      const filter = tripFilterSchema.safeParse(request.query);
+      if (!filter.success) return response.sendStatus(400);
+      return response.json(await listWorkbenchTrips(context, filter.data));
+    })
     .get('/mails', (_request, response) =>
       response.json(mails.map(serializeMail).slice(-INBOX_SIZE).reverse())
     )
