@@ -10,7 +10,7 @@ import { ChoiceChip } from './ChoiceChip';
 import { FieldGroup } from './FieldGroup';
 import { TYPE_ICONS } from './incidentAppearance';
 
-// Two columns on a phone, four on a tablet, and fewer with large text.
+// Scaled with the text, so that large text gets one column instead of two.
 const MIN_CHIP_WIDTH = 136;
 
 interface IncidentTypeFieldProps {
@@ -23,8 +23,8 @@ export function IncidentTypeField({
   onChange,
 }: IncidentTypeFieldProps): ReactElement {
   const { t } = useTranslation('incidents');
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = MIN_CHIP_WIDTH * Math.max(fontScale, 1);
+  const { fontScale, width } = useWindowDimensions();
+  const minWidth = Math.min(MIN_CHIP_WIDTH * fontScale, width / 2);
 
   return (
     <FieldGroup label={t('form.type')}>
@@ -37,12 +37,13 @@ export function IncidentTypeField({
             leading={
               <Icon
                 icon={TYPE_ICONS[type]}
+                size={18}
                 color={type === value ? 'accent' : 'text'}
               />
             }
             isChecked={type === value}
             onPress={() => onChange(type)}
-            style={[styles.chip, { flexBasis }]}
+            style={[styles.chip, { minWidth }]}
           />
         ))}
       </View>
@@ -52,5 +53,5 @@ export function IncidentTypeField({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, paddingRight: 0 },
+  chip: { flexGrow: 1, flexBasis: '40%', gap: 6, paddingRight: 0 },
 });

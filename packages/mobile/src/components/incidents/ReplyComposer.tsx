@@ -5,7 +5,7 @@ import {
   INCIDENT_REPLY_LENGTH,
 } from '@vaivem/shared';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
@@ -35,6 +35,7 @@ export function ReplyComposer({
   const { describeTextIssue } = useIncidentTexts();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
 
   const issue = createIncidentReplyRequestSchema.safeParse({ body }).error
     ?.issues[0];
@@ -50,13 +51,16 @@ export function ReplyComposer({
       <View style={styles.row}>
         <TextInput
           multiline
+          numberOfLines={body === '' ? 1 : undefined}
           aria-label={t('detail.writeReply')}
           placeholder={t('detail.writeReply')}
           placeholderTextColor={colors.secondary}
           keyboardAppearance={scheme}
           value={body}
           onChangeText={onChangeBody}
-          style={styles.input}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, isFocused && styles.focusedInput]}
         />
         <Touchable
           aria-label={t('detail.sendReply')}
@@ -87,10 +91,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.controlBorder,
     borderRadius: radii.md,
     backgroundColor: colors.card,
-    outlineColor: colors.accent,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
+  },
+  focusedInput: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
   },
   button: {
     alignItems: 'center',

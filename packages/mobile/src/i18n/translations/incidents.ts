@@ -49,8 +49,7 @@ export const incidents = defineTranslations(
     delivery: {
       pending_send:
         'Saved on this phone. It will be sent when the app has a connection.',
-      rate_limited: 'Hourly limit reached. The app will send it from {{time}}.',
-      rejected: 'Edit it and send it again, or discard it.',
+      rate_limited: 'Hourly limit reached. Next automatic attempt: {{time}}.',
       sendNow: 'Send now',
       edit: 'Edit report',
       discard: 'Discard report',
@@ -88,7 +87,6 @@ export const incidents = defineTranslations(
       invalidCharacter: "The text has a character that can't be sent.",
       rejected: "This report wasn't accepted. {{message}}",
       stillUnsent: "It didn't go through. We'll keep trying.",
-      checkFields: 'Check the marked fields.',
       notStored:
         "Not sent, and this phone has no room to keep it. Free some space or try again; don't close the app.",
     },
@@ -170,8 +168,8 @@ export const incidents = defineTranslations(
     delivery: {
       pending_send:
         'Relato salvo neste celular. Será enviado quando o app tiver conexão.',
-      rate_limited: 'Limite por hora atingido. O app tenta de novo: {{time}}.',
-      rejected: 'Corrija e envie de novo, ou descarte.',
+      rate_limited:
+        'Limite por hora atingido. Próxima tentativa automática: {{time}}.',
       sendNow: 'Enviar agora',
       edit: 'Editar relato',
       discard: 'Descartar relato',
@@ -210,7 +208,6 @@ export const incidents = defineTranslations(
       invalidCharacter: 'O texto tem um caractere que não pode ser enviado.',
       rejected: 'Este relato não foi aceito. {{message}}',
       stillUnsent: 'Ainda não deu certo. Vamos continuar tentando.',
-      checkFields: 'Confira os campos marcados.',
       notStored:
         'Não foi enviado, e o celular está sem espaço para guardá-lo. Libere espaço ou tente de novo, sem fechar o app.',
     },

@@ -5,6 +5,7 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/common/Button';
 import { FieldError } from '../../components/common/FieldError';
 import { Notice } from '../../components/common/Notice';
@@ -13,7 +14,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { showToast } from '../../components/common/Toast';
 import { DiscardReportButton } from '../../components/incidents/DiscardReportButton';
 import { NoticeWithAction } from '../../components/incidents/NoticeWithAction';
-import type { Rejection, ReportValues } from '../../helpers/incidentReport';
+import { useIncidentTexts } from '../../components/incidents/useIncidentTexts';
+import type { ReportValues } from '../../helpers/incidentReport';
 import { useReportForm } from '../../hooks/useReportForm';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
@@ -25,27 +27,13 @@ import {
   TypeInput,
 } from './ReportFields';
 
-function RejectionNotice({ message, fields }: Rejection): ReactElement {
-  const { t } = useTranslation('incidents');
-  const hasMarkedField = Boolean(
-    fields.lineIds ?? fields.description ?? fields.occurredAt
-  );
-  return (
-    <Notice
-      tone="bad"
-      icon={CircleAlert}
-      message={t('errors.rejected', {
-        message: hasMarkedField ? t('errors.checkFields') : message,
-      })}
-    />
-  );
-}
-
 export function NewIncidentScreen({
   navigation,
   route,
 }: ScreenProps<'NewIncident'>): ReactElement {
   const { t } = useTranslation(['incidents', 'common']);
+  const { describeDelivery } = useIncidentTexts();
+  const isMotionReduced = useReducedMotion();
   const report = useReportForm(route.params ?? {});
   const { form, rejection } = report;
   const { control, formState } = form;
@@ -77,13 +65,24 @@ export function NewIncidentScreen({
 
   // The fields above the lines are preselected, so they have no errors.
   function scrollToErrors(): void {
-    scrollRef.current?.scrollTo({ y: linesOffsetRef.current });
+    scrollRef.current?.scrollTo({
+      y: linesOffsetRef.current,
+      animated: !isMotionReduced,
+    });
   }
 
   return (
     <DetailScreen title={t(rejection ? 'delivery.edit' : 'form.title')}>
       <ScrollContent ref={scrollRef}>
-        {rejection && <RejectionNotice {...rejection} />}
+        {rejection && (
+          <Notice
+            tone="bad"
+            icon={CircleAlert}
+            message={t('errors.rejected', {
+              message: describeDelivery(rejection),
+            })}
+          />
+        )}
         {report.isDraftRestored && (
           <NoticeWithAction
             tone="neutral"

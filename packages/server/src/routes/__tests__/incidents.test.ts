@@ -105,6 +105,17 @@ describe('POST /incidents', () => {
     expect(body.description).toBe(description);
   });
 
+  test("a rejection is in the passenger's language", async ({
+    passenger,
+    postIncident,
+  }) => {
+    await passenger.api.put('/me').send({ language: 'pt-BR' }).expect(200);
+    const { body } = await postIncident({ occurredAt: '2999-01-01T00:00:00Z' });
+    expect(body.error.fields).toEqual({
+      occurredAt: 'Não pode estar no futuro.',
+    });
+  });
+
   test('clamps an occurredAt that is seconds ahead of the clock', async ({
     server,
     postIncident,

@@ -1,7 +1,7 @@
 // Limits on a passenger's reports and replies per rolling hour. They count the
 // stored rows, so a replay or a rejected request is never charged.
 
-import { HOUR_MS } from '@vaivem/shared';
+import { HOUR_MS, type User } from '@vaivem/shared';
 import type { Database } from '../../database/schema';
 import type { Clock } from '../../ports';
 import type { ServiceContext } from '../context';
@@ -14,13 +14,13 @@ const MAX_REPLIES_PER_HOUR = 30;
  * Serializes the passenger's incident writes until the transaction ends. That
  * keeps the limits exact, and no text can be added during account deletion.
  */
-export async function lockPassenger(
+export function lockPassenger(
   db: Database,
   userId: string
-): Promise<void> {
-  await db
+): Promise<Pick<User, 'id' | 'language'>> {
+  return db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'language'])
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(
