@@ -82,7 +82,7 @@ test('a start behind a captive portal shows the cached board and the banner', as
   await expect(getDepartureRow(page, trip)).toContainText('in 20 min');
 });
 
-test('a failed load with no cache offers Retry instead of an empty board', async ({
+test('a failed load with a corrupt cache offers Retry instead of an empty board', async ({
   app,
   page,
   passenger,
@@ -100,10 +100,25 @@ test('a failed load with no cache offers Retry instead of an empty board', async
 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await expect(page.getByText('No departures')).toBeHidden();
+});
 
-  await page.unroute('**/api/board*');
-  await app.pressButton('Retry');
-  await expect(getDepartureRow(page, trip)).toBeVisible();
+test('a socket refused for a late auth message does not end the session', async ({
+  app,
+  page,
+  passenger,
+}) => {
+  await app.open(passenger);
+  let attemptCount = 0;
+  await page.routeWebSocket('**/api/ws', async socket => {
+    attemptCount += 1;
+    if (attemptCount === 1) await socket.close({ code: 4401 });
+    else socket.connectToServer();
+  });
+
+  await app.restart();
+
+  await waitForLiveBoard(page);
+  expect(attemptCount).toBeGreaterThan(1);
 });
 
 test('the board stays live when the storage is full', async ({

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@vaivem/shared';
 import { expect, test } from './support/fixtures';
 import {
   createTestLine,
@@ -173,7 +174,7 @@ test('after one online start, the next working day works offline', async ({
   await page.waitForLoadState('networkidle');
 
   await app.setNetwork('offline');
-  await page.clock.fastForward('72:00:00');
+  await page.clock.fastForward(3 * DAY_MS);
   await app.restart();
 
   await expect(page.getByTestId('next-bus')).toContainText('in 45 min');

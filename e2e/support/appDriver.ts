@@ -2,10 +2,10 @@
 
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { decodeJwt } from 'jose';
 
 // Chromium itself logs every failed request; the app's own errors remain.
-const NETWORK_LOG_MESSAGE =
-  /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_LOG_MESSAGE = /^(Failed to load resource|WebSocket )/;
 
 type Network = 'online' | 'offline' | 'silent' | 'captivePortal';
 
@@ -34,15 +34,21 @@ export class AppDriver {
   async open(passenger?: { token: string }) {
     await this.interceptNetwork();
     if (passenger) {
-      await this.page.addInitScript(token => {
-        if (
-          window.parent !== window ||
-          localStorage.getItem('vaivem/hasLaunched')
-        )
-          return;
-        localStorage.setItem('vaivem/hasLaunched', 'true');
-        localStorage.setItem('keychain/token', token);
-      }, passenger.token);
+      // What a real sign-in leaves behind, the server's clock included.
+      const clockOffsetMs = decodeJwt(passenger.token).iat! * 1000 - Date.now();
+      await this.page.addInitScript(
+        ({ token, offsetMs }) => {
+          if (
+            window.parent !== window ||
+            localStorage.getItem('vaivem/hasLaunched')
+          )
+            return;
+          localStorage.setItem('vaivem/hasLaunched', 'true');
+          localStorage.setItem('vaivem/clockOffsetMs', String(offsetMs));
+          localStorage.setItem('keychain/token', token);
+        },
+        { token: passenger.token, offsetMs: clockOffsetMs }
+      );
     }
     await this.page.goto(this.previewUrl);
   }

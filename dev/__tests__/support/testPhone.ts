@@ -12,7 +12,7 @@ export class TestPhone {
   readonly storedEntries = new Map<string, string>();
   readonly reportedErrors: unknown[] = [];
   isStorageFull = false;
-  private token: string | null = null;
+  token: string | null = null;
   private process!: { manager: SessionManager; isKilled: boolean };
 
   constructor(private readonly apiUrl: string) {}

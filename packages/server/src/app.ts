@@ -7,6 +7,7 @@ import { sendError } from './middleware/errorResponse';
 import { setResponseHeaders } from './middleware/responseHeaders';
 import type { Instance } from './realtime/instance';
 import { routes } from './routes';
+import { matchBoardRequest, serveBoard } from './routes/boardFastPath';
 import { createRouter } from './routes/router';
 
 export function createApp(instance: Instance): RequestListener {
@@ -24,6 +25,8 @@ export function createApp(instance: Instance): RequestListener {
 
   return (request, response) => {
     setResponseHeaders(response, clock);
-    app(request, response);
+    const boardDirection = matchBoardRequest(request);
+    if (boardDirection) void serveBoard(instance, boardDirection, response);
+    else app(request, response);
   };
 }

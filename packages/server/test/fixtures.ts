@@ -1,6 +1,6 @@
 // Vitest's `test` with a `server` per file and a new `passenger` per test.
 
-import { test as baseTest } from 'vitest';
+import { test as baseTest, onTestFinished } from 'vitest';
 import {
   startTestServer,
   type TestPassenger,
@@ -30,3 +30,15 @@ export const test = baseTest.extend<Fixtures>({
     await provide(await server.createPassenger());
   },
 });
+
+/** Another instance on `server`'s database. It stops when the test ends. */
+export async function startSecondInstance(
+  server: TestServer,
+  environment = {}
+) {
+  const instance = await startTestServer({
+    environment: { DATABASE_URL: server.databaseUrl, ...environment },
+  });
+  onTestFinished(() => instance.stop());
+  return instance;
+}

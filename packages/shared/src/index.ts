@@ -4,6 +4,7 @@ export * from './rules/board';
 export * from './rules/countdown';
 export * from './rules/invoices';
 export * from './rules/phone';
+export * from './rules/reconnection';
 export * from './rules/text';
 export * from './rules/time';
 export * from './rules/trips';

@@ -2,6 +2,7 @@
 // open but silent, so missed heartbeats count as a disconnection.
 
 import {
+  getBackoffMs,
   HEARTBEAT_INTERVAL_MS,
   SECOND_MS,
   serverEventSchema,
@@ -10,16 +11,19 @@ import {
 } from '@vaivem/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../ports/subscription';
-import { REQUEST_TIMEOUT_MS, type Credentials } from './apiClient';
+import { REQUEST_TIMEOUT_MS } from './apiClient';
 
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + SECOND_MS;
-const INITIAL_BACKOFF_MS = SECOND_MS;
-const MAX_BACKOFF_MS = 15 * SECOND_MS;
 
 export type SocketState =
   | { status: 'connecting' | 'offline' }
   /** `connectedAt` is on the phone's clock. */
   | { status: 'live'; connectedAt: number };
+
+interface SocketAuthentication {
+  getToken(): string;
+  onRefused(): void;
+}
 
 /** Skips unknown events, which a newer server may send. */
 function parseFrame(frame: unknown): ServerEvent[] {
@@ -33,15 +37,6 @@ function parseFrame(frame: unknown): ServerEvent[] {
   }
 }
 
-/** Jitter spreads the phones' reconnections after a server restart. */
-function getBackoffMs(failureCount: number): number {
-  const ceilingMs = Math.min(
-    INITIAL_BACKOFF_MS * 2 ** failureCount,
-    MAX_BACKOFF_MS
-  );
-  return (ceilingMs * (1 + Math.random())) / 2;
-}
-
 export class EventSocket {
   readonly state = createStore<SocketState>(() => ({ status: 'connecting' }));
   private readonly listeners = new Set<(events: ServerEvent[]) => void>();
@@ -52,7 +47,7 @@ export class EventSocket {
 
   constructor(
     private readonly apiUrl: string,
-    private readonly credentials: Credentials
+    private readonly authentication: SocketAuthentication
   ) {}
 
   /** `listener` gets the events of one frame together. */
@@ -64,14 +59,13 @@ export class EventSocket {
   /** Opens a new connection, replacing any current one. */
   connect(): void {
     this.disconnect();
-    const token = this.credentials.getToken();
+    const token = this.authentication.getToken();
     const socket = new WebSocket(`${this.apiUrl.replace(/^http/, 'ws')}/ws`);
     socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token }));
     socket.onmessage = message => this.handleFrame(message.data);
     socket.onclose = ({ code }) => {
       this.scheduleReconnection();
-      if (code === UNAUTHORIZED_CLOSE_CODE)
-        this.credentials.onTokenRejected(token);
+      if (code === UNAUTHORIZED_CLOSE_CODE) this.authentication.onRefused();
     };
     this.socket = socket;
     this.timer = setTimeout(

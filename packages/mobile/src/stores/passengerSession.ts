@@ -35,7 +35,13 @@ export function startPassengerSession(
   const api = new ApiClient(app.capabilities.apiUrl, app.clock, credentials);
   const archive = new ResponseArchive(identity.storage);
   const cache = new ResourceCache(api, archive);
-  const socket = new EventSocket(app.capabilities.apiUrl, credentials);
+  const socket = new EventSocket(app.capabilities.apiUrl, {
+    getToken: credentials.getToken,
+    // The server also refuses an auth message that a weak signal delayed, so
+    // only this request's 401 ends the session.
+    onRefused: () =>
+      void api.send({ method: 'GET', path: '/me' }).catch(() => {}),
+  });
 
   function refetchResources(): void {
     void cache.invalidate();

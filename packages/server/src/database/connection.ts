@@ -8,6 +8,7 @@ import type { Database, Tables } from './schema';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -31,6 +32,7 @@ export function getClientConfig(databaseUrl: string): pg.ClientConfig {
     user: config.user || userInfo().username,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
   };
 }

@@ -1,6 +1,7 @@
 // Every background job of the server.
 
 import { deleteExpiredRows } from '../services/cleanup';
+import { releaseAbandonedJobs } from '../services/jobQueue';
 import { accountJobs } from './account';
 import { announcementJobs } from './announcements';
 import type { Job } from './job';
@@ -10,6 +11,11 @@ export const jobs: Job[] = [
   ...timetableJobs,
   ...announcementJobs,
   ...accountJobs,
+  {
+    name: 'release_abandoned_jobs',
+    schedule: '*/5 * * * *',
+    run: ({ db }) => releaseAbandonedJobs(db),
+  },
   {
     name: 'delete_expired_rows',
     schedule: '40 * * * *',

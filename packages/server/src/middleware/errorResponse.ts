@@ -2,13 +2,18 @@
 
 import type { ServerResponse } from 'node:http';
 import type { ErrorResponse } from '@vaivem/shared';
+import pg from 'pg';
 import type { Logger } from 'pino';
 import { isConnectionError } from '../database/connectionErrors';
 import {
   InvalidInputError,
   ServiceError,
+  UnauthorizedError,
   UnavailableError,
 } from '../services/errors';
+
+// Violated when the account or session is deleted during the request.
+const CALLER_FOREIGN_KEY = /_(user|session)_id_fkey$/;
 
 class InternalError extends ServiceError {
   readonly status = 500;
@@ -19,6 +24,12 @@ function toServiceError(error: unknown): ServiceError {
   if (error instanceof ServiceError) return error;
   if (error instanceof URIError) {
     return new InvalidInputError('The path has invalid percent-encoding.');
+  }
+  if (
+    error instanceof pg.DatabaseError &&
+    CALLER_FOREIGN_KEY.test(error.constraint ?? '')
+  ) {
+    return new UnauthorizedError('The session has ended.');
   }
   if (isConnectionError(error)) {
     return new UnavailableError(

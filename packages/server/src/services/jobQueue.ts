@@ -49,3 +49,13 @@ export async function removeUserJobs(
     where starts_with(key, ${getUserJobKey(userId, '')})
   `.execute(db);
 }
+
+/** The queue itself would keep a killed instance's jobs locked for 4 hours. */
+export async function releaseAbandonedJobs(db: Database): Promise<void> {
+  await sql`
+    select graphile_worker.force_unlock_workers(array(
+      select distinct locked_by from graphile_worker.jobs
+      where locked_at < now() - interval '10 minutes'
+    ))
+  `.execute(db);
+}

@@ -29,12 +29,17 @@ export function createSearchMatcher(
   return searchTerms => words.every(word => searchTerms.includes(word));
 }
 
+// Sorting a large board compares each code many times.
+const sortKeyByCode = new Map<string, string>();
+
 // Hermes's Intl.Collator depends on the OS version, and the app and the server
 // must agree on the order.
 function getNaturalSortKey(code: string): string {
-  return normalizeText(code).replace(/\d+/g, digits =>
-    digits.padStart(12, '0')
-  );
+  const sortKey =
+    sortKeyByCode.get(code) ??
+    normalizeText(code).replace(/\d+/g, digits => digits.padStart(12, '0'));
+  sortKeyByCode.set(code, sortKey);
+  return sortKey;
 }
 
 function compareStrings(left: string, right: string): number {

@@ -4,7 +4,7 @@ import { getCountdown, type Line, type Trip } from '@vaivem/shared';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useClock } from '../../context/ClockContext';
 import { COUNTDOWN_COLORS } from '../../helpers/statusTones';
 import { joinTexts } from '../../helpers/text';
@@ -18,6 +18,9 @@ import { Touchable } from '../common/Touchable';
 import { TripStatusChip } from '../trips/TripStatusChip';
 import { WarningLine } from '../trips/WarningLine';
 import { RowHighlight } from './RowHighlight';
+
+const MIN_DETAILS_WIDTH = 170;
+const MIN_ITINERARY_WIDTH = 80;
 
 interface DepartureRowProps {
   trip: Trip;
@@ -41,6 +44,7 @@ export const DepartureRow = memo(function DepartureRow({
     useTripFormat();
   const countdown = useClock(now => getCountdown(trip, now));
 
+  const fontScale = PixelRatio.getFontScale();
   const isCancelled = countdown.kind === 'cancelled';
   const isDimmed = isCancelled || countdown.kind === 'departed';
   const time = formatTime(trip.estimatedDeparture);
@@ -93,7 +97,9 @@ export const DepartureRow = memo(function DepartureRow({
         )}
       </View>
 
-      <View style={styles.details}>
+      <View
+        style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
+      >
         <View style={styles.detailLine}>
           <LineBadge code={trip.lineCode} />
           <Text
@@ -116,8 +122,11 @@ export const DepartureRow = memo(function DepartureRow({
             variant="label"
             font="regular"
             color="secondary"
-            numberOfLines={trip.delayMinutes > 0 ? 1 : 2}
-            style={styles.itinerary}
+            numberOfLines={2}
+            style={[
+              styles.itinerary,
+              { flexBasis: MIN_ITINERARY_WIDTH * fontScale },
+            ]}
           >
             {trip.delayMinutes > 0 && (
               <>
@@ -173,7 +182,7 @@ const styles = StyleSheet.create({
   details: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 178,
+
     gap: 7,
     paddingTop: 3,
   },
@@ -186,6 +195,6 @@ const styles = StyleSheet.create({
   },
   destination: { flexShrink: 1, textTransform: 'uppercase' },
   countdown: { marginLeft: 'auto', fontSize: 13 },
-  itinerary: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  itinerary: { flexGrow: 1, flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
     padding: spacing.lg,
+    borderWidth: 1,
+    borderColor: terminalColors.outline,
     borderRadius: radii.xl,
     backgroundColor: terminalColors.page,
   },
