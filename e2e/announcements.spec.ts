@@ -6,6 +6,10 @@ import type {
   TestServer,
 } from '../packages/server/test/testServer';
 import { createTestLine } from '../packages/server/test/timetableFixtures';
+import {
+  expectAccessibleInBothThemes,
+  signInWithCode,
+} from './support/accountSteps';
 import { test as baseTest, expect } from './support/fixtures';
 import { startSystemDriver, type SystemDriver } from './support/systemDriver';
 
@@ -124,18 +128,14 @@ test.describe('with holiday push on', () => {
       passenger,
       system,
     }) => {
-      await page.goto('about:blank');
+      await system.stopApp(page);
       await publishTestAnnouncement(server, HOLIDAY);
       await system.getNotification(HOLIDAY.title).click();
       if (ending === 'expired') server.clock.advanceBy(31 * DAY_MS);
       else await passenger.api.delete('/me/sessions').expect(204);
 
       await page.goto(stack.previewUrl);
-      await page.getByRole('textbox', { name: 'E-mail' }).fill(passenger.email);
-      await app.pressButton('Send code');
-      const codeField = page.getByRole('textbox', { name: 'Code' });
-      await expect(codeField).toBeAttached();
-      await codeField.fill(server.getLatestCode(passenger.email));
+      await signInWithCode(app, server, passenger.email);
 
       await expect(getDetailHeading(page)).toBeVisible();
       await expectServerUnreadCount(
@@ -250,6 +250,17 @@ test.describe('with more than a page of history', () => {
     }).toPass();
   });
 
+  test('a new announcement appears in view at the top', async ({
+    page,
+    server,
+  }) => {
+    await expect(getRows(page).first()).toBeVisible();
+    const { id } = await publishTestAnnouncement(server);
+    await expect(page.getByTestId(`announcement-${id}`)).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
   test('a category lists its announcements from any page', async ({ page }) => {
     await page.getByRole('radio', { name: 'Holiday' }).click();
     await expect(getRows(page)).toHaveText([new RegExp(HOLIDAY.title)]);
@@ -291,26 +302,27 @@ test('markup, emoji and control characters stay text', async ({
   await expect(app.getVisibleText(body)).toBeVisible();
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the announcement screens are accessible in the ${colorScheme} theme`, async ({
-    app,
-    page,
-    server,
-    passenger,
-  }) => {
-    const line = await createTestLine(server);
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await app.open(passenger);
-    await app.openTab('Announcements');
-    await expect(app.getVisibleText('No announcements yet')).toBeVisible();
-    await app.expectNoAccessibilityViolations();
+test('the announcement screens are accessible in both themes', async ({
+  app,
+  page,
+  server,
+  passenger,
+}) => {
+  const line = await createTestLine(server);
+  await passenger.api.put(`/favorites/${line.id}`).expect(200);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open(passenger);
+  await app.openTab('Lines');
+  await expect(app.getVisibleText('Notify me')).toBeVisible();
+  await publishTestAnnouncement(server, { ...HOLIDAY, lineIds: [line.id] });
+  await expect(getBanners(page)).toBeVisible();
+  await expectAccessibleInBothThemes(app);
 
-    await publishTestAnnouncement(server, { ...HOLIDAY, lineIds: [line.id] });
-    await expect(getBanners(page)).toBeVisible();
-    await app.expectNoAccessibilityViolations();
+  await app.openTab('Announcements');
+  await expect(getRows(page)).toBeVisible();
+  await expectAccessibleInBothThemes(app);
 
-    await getRows(page).click();
-    await expect(getDetailHeading(page)).toBeVisible();
-    await app.expectNoAccessibilityViolations();
-  });
-}
+  await getRows(page).click();
+  await expect(getDetailHeading(page)).toBeVisible();
+  await expectAccessibleInBothThemes(app);
+});

@@ -1,7 +1,7 @@
 // The phone's system outside the app: its notification tray, notification
 // permission and links. It has a window of its own, so it outlives the app.
 
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import { SYSTEM_KEYS } from '../../dev/preview/standIns/systemKeys';
 
 export type SystemDriver = Awaited<ReturnType<typeof startSystemDriver>>;
@@ -27,10 +27,11 @@ export async function startSystemDriver(
   previewUrl: string
 ) {
   const page = await context.newPage();
-  await page.route('**/system', route =>
+  const systemUrl = `${previewUrl}/system`;
+  await context.route(systemUrl, route =>
     route.fulfill({ contentType: 'text/html', body: '<body></body>' })
   );
-  await page.goto(`${previewUrl}/system`);
+  await page.goto(systemUrl);
   await page.evaluate(renderTray, { keys: SYSTEM_KEYS, pushToken: PUSH_TOKEN });
 
   function setValue(key: string, value: string) {
@@ -41,6 +42,7 @@ export async function startSystemDriver(
   }
 
   return {
+    stopApp: (appPage: Page) => appPage.goto(systemUrl),
     getNotification: (title: string) =>
       page.getByRole('button', { name: title }),
     setPushPermission: (permission: 'granted' | 'denied') =>

@@ -52,7 +52,10 @@ export const pushGateway: PushGateway = {
     return getDeviceToken();
   },
   permission: async () => getPushPermission(),
-  onMessage: subscribeToNotifications,
+  onMessage: listener =>
+    subscribeToNotifications(message => {
+      if (document.visibilityState === 'visible') listener(message);
+    }),
   onOpen(listener) {
     const launchAnnouncementId = tapChannel.takeIntent();
     if (launchAnnouncementId !== null) listener(launchAnnouncementId);

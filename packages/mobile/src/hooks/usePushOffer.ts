@@ -1,6 +1,7 @@
 // The one-tap offer of notifications. It is due after the first star, and on a
 // new phone that has yet to permit the categories chosen on another.
 
+import { PUSH_PREFERENCE_BY_CATEGORY } from '@vaivem/shared';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../components/common/Toast';
@@ -10,12 +11,7 @@ import { useFavoriteLineIds } from './useFavorites';
 import { usePreferences } from './usePreferences';
 import { usePushPermission } from './usePushPermission';
 
-const PUSH_PREFERENCES = [
-  'pushDelay',
-  'pushRouteChange',
-  'pushHoliday',
-  'pushGeneral',
-] as const;
+const PUSH_PREFERENCES = Object.values(PUSH_PREFERENCE_BY_CATEGORY);
 const ALL_CATEGORIES_ON = Object.fromEntries(
   PUSH_PREFERENCES.map(name => [name, true])
 );

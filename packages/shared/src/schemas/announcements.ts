@@ -1,6 +1,7 @@
 // Announcements that the operator publishes, and what a passenger has read.
 
 import { z } from 'zod';
+import type { Preferences } from './account';
 import {
   createSingleLineSchema,
   createTextSchema,
@@ -16,6 +17,14 @@ export const announcementCategorySchema = z.enum([
   'general',
 ]);
 export type AnnouncementCategory = z.infer<typeof announcementCategorySchema>;
+
+/** The preference that switches each category's push on. */
+export const PUSH_PREFERENCE_BY_CATEGORY = {
+  delay: 'pushDelay',
+  route_change: 'pushRouteChange',
+  holiday: 'pushHoliday',
+  general: 'pushGeneral',
+} as const satisfies Record<AnnouncementCategory, keyof Preferences>;
 
 export const announcementSchema = z.object({
   id: idSchema,

@@ -3,7 +3,7 @@
 import { compareLineCodes, type Announcement } from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { capitalizeText, joinTexts } from '../../helpers/text';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -11,10 +11,12 @@ import { radii, spacing } from '../../theme/tokens';
 import { LineBadge } from '../common/LineBadge';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { WrappingRow } from '../common/WrappingRow';
 import { AnnouncementExcerpt } from './AnnouncementExcerpt';
 import { CategoryTile } from './CategoryTile';
 
 const MAX_BADGE_COUNT = 3;
+const MIN_LABELS_WIDTH = 110;
 
 interface AnnouncementRowProps {
   announcement: Announcement;
@@ -29,6 +31,7 @@ export function AnnouncementRow({
 }: AnnouncementRowProps): ReactElement {
   const { t } = useTranslation(['announcements', 'common']);
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { formatTime, formatOtherDay } = useTimeFormat();
   const { id, category, title, body, lineCodes, publishedAt } = announcement;
 
@@ -61,19 +64,28 @@ export function AnnouncementRow({
     >
       <CategoryTile category={category} />
       <View style={styles.content}>
-        <View style={styles.details}>
-          <Text variant="secondary">{categoryName}</Text>
-          {shownCodes.map(code => (
-            <LineBadge key={code} code={code} />
-          ))}
-          {hiddenCodeCount > 0 && (
-            <Text variant="secondary">+{hiddenCodeCount}</Text>
-          )}
-          <View style={styles.time}>
-            <Text variant="secondary">{time}</Text>
-            {isUnread && <View style={styles.unreadDot} />}
+        <WrappingRow
+          minContentWidth={MIN_LABELS_WIDTH * fontScale}
+          style={styles.details}
+          trailing={
+            <View style={styles.time}>
+              <Text variant="secondary">{time}</Text>
+              {isUnread && <View style={styles.unreadDot} />}
+            </View>
+          }
+        >
+          <View style={styles.labels}>
+            <Text variant="secondary" style={styles.category}>
+              {categoryName}
+            </Text>
+            {shownCodes.map(code => (
+              <LineBadge key={code} code={code} />
+            ))}
+            {hiddenCodeCount > 0 && (
+              <Text variant="secondary">+{hiddenCodeCount}</Text>
+            )}
           </View>
-        </View>
+        </WrappingRow>
         <Text variant="row" font={isUnread ? 'bold' : 'medium'}>
           {title}
         </Text>
@@ -86,19 +98,16 @@ export function AnnouncementRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1, gap: 2 },
-  details: {
+  details: { alignItems: 'baseline' },
+  labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
     rowGap: 2,
   },
-  time: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginLeft: 'auto',
-  },
+  category: { flexShrink: 1 },
+  time: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   unreadDot: {
     width: 8,
     height: 8,

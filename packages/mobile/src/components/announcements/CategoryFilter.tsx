@@ -65,7 +65,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pills: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   target: { justifyContent: 'center' },
   pill: {
-    paddingHorizontal: spacing.lg,
+    alignItems: 'center',
+    paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
     backgroundColor: colors.inset,

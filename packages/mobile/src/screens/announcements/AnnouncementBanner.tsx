@@ -3,23 +3,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Directions,
-  Gesture,
-  GestureDetector,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BannerCard } from '../../components/announcements/BannerCard';
 import { useAnnouncementBanner } from '../../hooks/useAnnouncementBanner';
 import { spacing } from '../../theme/tokens';
 
+const SWIPE_DISTANCE = 16;
+
 export function AnnouncementBanner(): ReactElement {
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const { content, dismissBanner } = useAnnouncementBanner();
-  const swipeUp = Gesture.Fling()
-    .direction(Directions.UP)
+  const swipeUp = Gesture.Pan()
+    .activeOffsetY(-SWIPE_DISTANCE)
     .runOnJS(true)
     .onStart(dismissBanner);
 

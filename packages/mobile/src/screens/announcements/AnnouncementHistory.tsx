@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AnnouncementRow } from '../../components/announcements/AnnouncementRow';
 import { EmptyHistory } from '../../components/announcements/EmptyHistory';
-import { HistoryFooter } from '../../components/announcements/HistoryFooter';
 import { Button } from '../../components/common/Button';
 import { Divider } from '../../components/common/Divider';
 import { layoutStyles } from '../../components/common/layoutStyles';
+import { PagingFooter } from '../../components/common/PagingFooter';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { showToast } from '../../components/common/Toast';
 import { useAnnouncementHistory } from '../../hooks/useAnnouncementHistory';
@@ -21,9 +21,6 @@ import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { sizes, spacing } from '../../theme/tokens';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 import { StaleBanner } from '../common/StaleBanner';
-
-// At the top of the list a new row comes into view; further down nothing moves.
-const POSITION_KEEPING = { autoscrollToTopThreshold: sizes.touchTarget };
 
 interface AnnouncementHistoryProps {
   category: AnnouncementCategory | undefined;
@@ -121,14 +118,19 @@ export function AnnouncementHistory({
         }
         ListFooterComponent={
           history.olderPageStatus === 'none' ? null : (
-            <HistoryFooter
-              hasFailed={history.olderPageStatus === 'failed'}
+            <PagingFooter
+              failureMessage={
+                history.olderPageStatus === 'failed'
+                  ? t('olderPageFailed')
+                  : null
+              }
               onRetry={history.loadOlderPage}
             />
           )
         }
         onEndReached={history.loadOlderPage}
-        maintainVisibleContentPosition={POSITION_KEEPING}
+        // Otherwise a new announcement is inserted above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
     </>
@@ -139,5 +141,5 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   // As high with the button as without it, so that no row moves when it leaves.
   header: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
-  staleBanner: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+  staleBanner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

@@ -1,7 +1,7 @@
 // Selects the devices that an announcement is pushed to and splits them into
 // batches, so that every instance can share the sending.
 
-import type { Announcement, AnnouncementCategory } from '@vaivem/shared';
+import { PUSH_PREFERENCE_BY_CATEGORY, type Announcement } from '@vaivem/shared';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../database/schema';
 import { CONCERNS_PASSENGER } from '../announcements/audience';
@@ -16,13 +16,6 @@ import { enqueueJobs } from '../jobQueue';
 export const SEND_PUSH_JOB = 'send_push_batch';
 
 const BATCH_SIZE = 500;
-
-const PREFERENCE_BY_CATEGORY = {
-  delay: 'pushDelay',
-  route_change: 'pushRouteChange',
-  holiday: 'pushHoliday',
-  general: 'pushGeneral',
-} as const satisfies Record<AnnouncementCategory, keyof Tables['preferences']>;
 
 export type PushDevice = Pick<
   Tables['pushTokens'],
@@ -40,7 +33,7 @@ export function selectAudience(
     .innerJoin('preferences', 'preferences.userId', 'users.id')
     .innerJoin('announcements', join => join.on('announcements.id', '=', id))
     .where('sessions.expiresAt', '>', getTimestamp(clock))
-    .where(PREFERENCE_BY_CATEGORY[category], '=', true)
+    .where(PUSH_PREFERENCE_BY_CATEGORY[category], '=', true)
     .where(CONCERNS_PASSENGER)
     .select([
       'pushTokens.sessionId',
