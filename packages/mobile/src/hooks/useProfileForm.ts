@@ -11,12 +11,21 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { ApiError } from '../services/apiErrors';
 import { useErrorMessage } from './useErrorMessage';
 import { useUpdateUser } from './useUpdateUser';
 
 export interface ProfileForm<Values extends FieldValues> {
   form: UseFormReturn<Values, unknown, UpdateUserRequest>;
   submitForm(): void;
+}
+
+/** The operator removed the chosen stop while the form was open. */
+function isArchivedStopError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    ('boardingStopId' in error.fields || 'returnBoardingStopId' in error.fields)
+  );
 }
 
 export function useProfileForm<Values extends FieldValues>(
@@ -30,8 +39,10 @@ export function useProfileForm<Values extends FieldValues>(
 
   const submitForm = form.handleSubmit(changes =>
     updateUser(changes).catch((error: unknown) => {
-      const message = t('notSaved', { reason: getErrorMessage(error) });
-      form.setError('root', { message });
+      const reason = isArchivedStopError(error)
+        ? t('stops.chooseAgain')
+        : getErrorMessage(error);
+      form.setError('root', { message: t('notSaved', { reason }) });
     })
   );
   return { form, submitForm: () => void submitForm() };

@@ -2,8 +2,8 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
 import { IconTile } from '../common/IconTile';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
@@ -23,8 +23,11 @@ export function AuthStep({
   message,
   children,
 }: AuthStepProps): ReactElement {
+  const isWide = useWindowDimensions().width >= sizes.twoPaneMinWidth;
   return (
-    <ScrollContent contentContainerStyle={styles.content}>
+    <ScrollContent
+      contentContainerStyle={[styles.content, isWide && styles.centered]}
+    >
       <IconTile icon={icon} size={56} />
       <View style={styles.introduction}>
         <Text role="heading" variant="title">
@@ -39,5 +42,6 @@ export function AuthStep({
 
 const styles = StyleSheet.create({
   content: { maxWidth: AUTH_FORM_MAX_WIDTH, paddingTop: spacing.xl },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   introduction: { gap: spacing.sm, marginBottom: spacing.sm },
 });

@@ -6,6 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { FormTextField } from '../common/FormTextField';
 
+const MIN_FIELD_WIDTH = 135;
+const NUMBER_FIELD_WIDTH = 88;
+
 export function AddressFields(): ReactElement {
   const { t } = useTranslation('profile');
   const { fontScale } = useWindowDimensions();
@@ -13,7 +16,11 @@ export function AddressFields(): ReactElement {
     invalidMessage: t('address.invalidText'),
     autoCapitalize: 'words',
     autoCorrect: false,
-    style: { flexGrow: 1, flexBasis: 135 * fontScale },
+    style: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: MIN_FIELD_WIDTH * fontScale,
+    },
   } as const;
 
   return (
@@ -33,7 +40,7 @@ export function AddressFields(): ReactElement {
           nextFieldName="addressDistrict"
           label={t('address.number')}
           autoCapitalize="none"
-          style={{ flexBasis: 88 * fontScale }}
+          style={{ flexBasis: NUMBER_FIELD_WIDTH * fontScale }}
         />
       </View>
       <View style={styles.row}>
@@ -48,7 +55,6 @@ export function AddressFields(): ReactElement {
           {...sharedProps}
           name="addressCity"
           label={t('address.city')}
-          autoComplete="postal-address-locality"
           textContentType="addressCity"
         />
       </View>

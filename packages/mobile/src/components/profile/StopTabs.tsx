@@ -3,12 +3,14 @@
 import { directionSchema, type Direction } from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { StopChoices } from '../../helpers/stopChoices';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+const MIN_TAB_WIDTH = 130;
 
 interface StopTabsProps {
   choices: StopChoices;
@@ -23,6 +25,7 @@ export function StopTabs({
 }: StopTabsProps): ReactElement {
   const { t } = useTranslation('profile');
   const styles = useStyles();
+  const flexBasis = MIN_TAB_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="tablist" style={styles.tabs}>
       {directionSchema.options.map(direction => {
@@ -34,7 +37,7 @@ export function StopTabs({
             role="tab"
             aria-selected={isActive}
             onPress={() => onChange(direction)}
-            style={[styles.tab, isActive && styles.activeTab]}
+            style={[styles.tab, { flexBasis }, isActive && styles.activeTab]}
           >
             <Text variant="label" color={isActive ? 'accent' : 'secondary'}>
               {t(`stops.${direction}`)}
@@ -54,9 +57,10 @@ export function StopTabs({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tabs: { flexDirection: 'row', gap: spacing.sm },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     gap: 2,
     padding: spacing.md,
     borderWidth: 1,

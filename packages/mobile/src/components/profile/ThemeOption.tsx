@@ -9,7 +9,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { RadioMark } from './RadioMark';
 
-const ROW_OFFSETS = [64, 85, 106, 127];
+const ROW_OFFSETS = [64, 85];
 
 interface MiniatureProps {
   /** The two halves differ for the option that follows the system. */
@@ -38,9 +38,25 @@ function BoardMiniature({
         x={8}
         y={54}
         width={84}
-        height={110}
+        height={50}
         rx={9}
         fill={terminalColors.page}
+      />
+      <Rect
+        x={10}
+        y={114}
+        width={36}
+        height={24}
+        rx={6}
+        fill={left.accentTint}
+      />
+      <Rect
+        x={54}
+        y={114}
+        width={36}
+        height={24}
+        rx={6}
+        fill={right.hairline}
       />
       {ROW_OFFSETS.map(y => (
         <G key={y}>

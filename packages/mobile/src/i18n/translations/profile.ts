@@ -74,11 +74,11 @@ export const profile = defineTranslations(
         pushRouteChange: 'Detours and moved stops',
         pushHoliday: 'Days with other timetables',
         pushGeneral: 'Other news from the operator',
-        emailDigest: 'In the evening, only when there is news',
+        emailDigest: 'Only on days with news',
       },
       pushNote:
         'Every announcement stays in the Announcements tab, whatever you choose here.',
-      emailNote: 'Sent to {{email}}.',
+      emailNote: 'Sent in the evening to {{email}}.',
       pushUnavailable:
         'This version has no push service, so nothing can reach you while the app is closed. New announcements show when you open it.',
       pushDenied:
@@ -170,11 +170,11 @@ export const profile = defineTranslations(
         pushRouteChange: 'Desvios e pontos alterados',
         pushHoliday: 'Dias com outros horários',
         pushGeneral: 'Outras notícias da operadora',
-        emailDigest: 'À noite, só quando houver novidades',
+        emailDigest: 'Só nos dias com novidades',
       },
       pushNote:
         'Todos os avisos ficam na aba Avisos, seja qual for a sua escolha aqui.',
-      emailNote: 'Enviado para {{email}}.',
+      emailNote: 'Enviado à noite para {{email}}.',
       pushUnavailable:
         'Esta versão não tem serviço de notificações, então nada chega com o app fechado. Os novos avisos aparecem quando você o abre.',
       pushDenied:

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandHero } from '../../components/auth/BrandHero';
 import { useIsTwoPane } from '../../hooks/useIsTwoPane';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { spacing } from '../../theme/tokens';
+import { spacing, terminalColors } from '../../theme/tokens';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen(): ReactElement {
@@ -68,11 +68,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1 },
   panes: { flexDirection: 'row' },
-  topHero: { flexGrow: 1, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  // The outlines separate the panel from the dark theme's page.
+  topHero: {
+    flexGrow: 1,
+    borderBottomWidth: 1,
+    borderColor: terminalColors.outline,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
   sideHero: {
     flex: 1,
     margin: spacing.lg,
     marginRight: 0,
+    borderWidth: 1,
+    borderColor: terminalColors.outline,
     padding: spacing.xxl,
   },
   formPane: { flex: 1, justifyContent: 'center' },

@@ -4,7 +4,7 @@ import type { User } from '@vaivem/shared';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/common/Avatar';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
@@ -22,13 +22,15 @@ import { ActionConfirmation } from './ActionConfirmation';
 import { AccountSection, PreferencesSection } from './ProfileSections';
 import { UnsentReportWarning } from './UnsentReportWarning';
 
+const MIN_NAME_WIDTH = 200;
 const LONG_TOAST_DURATION_MS = 8000;
 
 function ProfileHeader({ user }: { user: User }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <Avatar name={user.name} size={64} />
-      <View style={styles.names}>
+      <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <Text variant="heading">{user.name}</Text>
         <Text color="secondary">{user.email}</Text>
       </View>
@@ -98,6 +100,11 @@ export function ProfileScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  names: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
+  names: { flexGrow: 1, flexShrink: 1 },
 });
