@@ -88,6 +88,29 @@ test('"Sign out of all sessions" reports a failure and keeps the session', async
   expect(await readPhoneStorage(app)).toContain(passenger.token);
 });
 
+test('an offline sign-out warns about an unsent report and erases it', async ({
+  app,
+  page,
+  passenger,
+}) => {
+  const description = 'The bus left without me.';
+  await app.open(passenger);
+  await app.openTab('Incidents');
+  await app.pressButton('Report an incident');
+  await getField(app, 'Description').fill(description);
+  await app.pressButton('Back');
+  await app.setNetwork('offline');
+
+  await openProfileScreen(app, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText(
+    'has not been sent yet and will be erased'
+  );
+  await pressSheetButton(app, 'Sign out');
+
+  await expect(page.getByRole('status')).toContainText('Signed out here');
+  await expect.poll(() => readPhoneStorage(app)).not.toContain(description);
+});
+
 test('a second passenger sees nothing of the first, even from a late response', async ({
   app,
   page,

@@ -36,7 +36,7 @@ interface PageInput {
 }
 
 /** The `language` parameter, else the browser's preference. */
-function selectLanguage({ query, httpResponse }: PageInput): Language {
+export function selectLanguage({ query, httpResponse }: PageInput): Language {
   if (query.language) return query.language;
   return httpResponse.req.acceptsLanguages('en', 'pt') === 'pt'
     ? 'pt-BR'

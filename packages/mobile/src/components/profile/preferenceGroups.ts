@@ -4,11 +4,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import Route from 'lucide-react-native/icons/route';
+import Signpost from 'lucide-react-native/icons/signpost';
 
 export const PUSH_PREFERENCES = [
   { name: 'pushDelay', icon: Clock },
-  { name: 'pushRouteChange', icon: Route },
+  { name: 'pushRouteChange', icon: Signpost },
   { name: 'pushHoliday', icon: CalendarDays },
   { name: 'pushGeneral', icon: Megaphone },
 ] as const;
