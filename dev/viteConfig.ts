@@ -9,18 +9,20 @@ import type { InlineConfig, Plugin, ProxyOptions } from 'vite';
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 // React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
+const APP_FILES = /packages\/mobile\/src\/.*\.tsx?$/;
+const BOTTOM_SHEET_FILES = /@gorhom\/bottom-sheet\/.*\.js$/;
 
 function resolvePath(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url));
 }
 
 /** Reanimated finds an animated style's dependencies through this transform. */
-function createWorkletsPlugin(): Plugin {
+function createWorkletsPlugin(filePatterns: RegExp[]): Plugin {
   return {
     name: 'worklets',
     transform: {
       filter: {
-        id: /(packages\/mobile\/src|@gorhom\/bottom-sheet)\/.*\.(js|tsx?)$/,
+        id: filePatterns,
         code: 'react-native-reanimated',
       },
       async handler(code, filename) {
@@ -51,7 +53,7 @@ export function createViteConfig(
     cacheDir: resolvePath('../node_modules/.vite'),
     logLevel: 'warn',
     clearScreen: false,
-    plugins: [createWorkletsPlugin()],
+    plugins: [createWorkletsPlugin([APP_FILES, BOTTOM_SHEET_FILES])],
     define: { global: 'globalThis', __DEV__: String(mode === 'development') },
     resolve: {
       alias: { 'react-native': 'react-native-web' },
@@ -63,7 +65,8 @@ export function createViteConfig(
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
         resolve: { extensions: EXTENSIONS },
-        plugins: [createWorkletsPlugin()],
+        // The dependency scan would pass the app's files in with their types.
+        plugins: [createWorkletsPlugin([BOTTOM_SHEET_FILES])],
       },
     },
     build: {

@@ -49,6 +49,10 @@ test('the dev entry serves a working workbench until Ctrl-C', async ({
     await expect(app.getByTestId(/^departure-/).first()).toBeVisible();
   });
 
+  await test.step('has started without a warning', () => {
+    expect(dev.getErrorOutput()).toBe('');
+  });
+
   await test.step('delays, cancels, restores and advances a trip', async () => {
     await selectOption('Trips');
     // The last row is too far ahead for the simulated dispatcher to touch.

@@ -13,6 +13,8 @@ export function spawnDevProcess(databaseUrl: string) {
     env: {
       ...process.env,
       USER: undefined,
+      // Playwright sets it, and Node warns when NO_COLOR is set too.
+      FORCE_COLOR: undefined,
       DATABASE_URL: databaseUrl,
       PORT: '0',
       PREVIEW_PORT: '0',
@@ -20,15 +22,16 @@ export function spawnDevProcess(databaseUrl: string) {
   });
   const exitEvent = once(child, 'exit');
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', chunk => (output += chunk));
-  }
+  let errorOutput = '';
+  child.stdout.on('data', chunk => (output += chunk));
+  child.stderr.on('data', chunk => (errorOutput += chunk));
 
   return {
+    getErrorOutput: () => errorOutput,
     /** Resolves to the first group of `pattern`. */
     async waitForOutput(pattern: RegExp) {
       await expect
-        .poll(() => output, { timeout: OUTPUT_TIMEOUT_MS })
+        .poll(() => output + errorOutput, { timeout: OUTPUT_TIMEOUT_MS })
         .toMatch(pattern);
       return output.match(pattern)![1]!;
     },
