@@ -261,6 +261,7 @@ describe('errors', () => {
   });
 
   test.each([
+    ['"MetrÃ´ Saúde" has garbled accents', template.replace('ô', 'Ã´')],
     ['no header row', 'Bom dia'],
     ['no rows below it', header.join()],
     ['Missing columns: "days" (or "dias")', template.replace('days', 'when')],

@@ -6,6 +6,8 @@ import { CellError } from './sheetProblems';
 
 const FORMULA_ERROR = /^#(?:N\/[AD]|[\p{Uppercase_Letter}/0]+[!?]|#+)$/u;
 const UNREADABLE_CHARACTER = /[\p{Control}\p{Surrogate}\ufffd]/u;
+// UTF-8 text that was read as Windows-1252, such as "SÃ£o" for "São".
+const MOJIBAKE = /Ã[¡-º‚ƒ‡‰Šš]|â€/;
 const EXPONENT_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const BLANK_MARK = /^[\p{Dash}\s]*$/u;
 
@@ -33,6 +35,11 @@ export function parseOptionalText(
   const text = isBlank(cell) ? '' : cleanText(cell);
   if (FORMULA_ERROR.test(text)) {
     throw new CellError(`"${text}" is a formula error.`);
+  }
+  if (MOJIBAKE.test(text)) {
+    throw new CellError(
+      `"${text}" has garbled accents. Check them in the spreadsheet, and save it as .xlsx or as "CSV UTF-8".`
+    );
   }
   if (UNREADABLE_CHARACTER.test(text)) {
     throw new CellError(
