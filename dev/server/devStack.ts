@@ -100,6 +100,8 @@ export class DevStack {
         { headers: { Authorization: `Bearer ${secrets.workbenchKey}` } }
       ),
     });
+    // Listed again so that its proxy stops before the servers behind it.
+    this.services.push(preview);
 
     this.services.push(
       startDispatcher(

@@ -48,12 +48,14 @@ export function DeviceStage(): ReactElement {
           options={createOptions(['phone', 'tablet'])}
           value={formFactor}
           onChange={setFormFactor}
+          style={styles.toggle}
         />
         <SegmentedControl
           label="Network"
           options={createOptions(['online', 'offline'])}
           value={isOnline ? 'online' : 'offline'}
           onChange={value => setOnline(value === 'online')}
+          style={styles.toggle}
         />
         <IconButton
           icon={Power}
@@ -83,7 +85,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     overflow: 'hidden',
   },
-  toolbar: { padding: spacing.xs },
+  toolbar: { maxWidth: '100%', padding: spacing.xs },
+  toggle: { width: 164, flexShrink: 1 },
   deviceArea: {
     flex: 1,
     alignSelf: 'stretch',

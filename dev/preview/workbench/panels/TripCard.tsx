@@ -2,7 +2,7 @@
 
 import type { TripDetail, TripStatus, UpdateTripRequest } from '@vaivem/shared';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openDeepLink } from '../../standIns/deepLinks';
 import { describeError, useStaffWrite, useTimeFormatter } from '../api';
 import { Card, Chip, FieldError, LineBadge, Text, type Tone } from '../appKit';
@@ -91,7 +91,9 @@ export function TripCard({ trip }: TripCardProps): ReactElement {
     <Card testID={`trip-${trip.id}`} style={layout.stack}>
       <View style={layout.row}>
         <Text variant="mono">{formatTime(trip.estimatedDeparture)}</Text>
-        <LineBadge code={trip.lineCode} />
+        <View style={styles.badge}>
+          <LineBadge code={trip.lineCode} />
+        </View>
         <Text variant="secondary" style={layout.fill}>
           {describePosition(trip)}
         </Text>
@@ -124,3 +126,5 @@ export function TripCard({ trip }: TripCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badge: { maxWidth: '38%' } });
