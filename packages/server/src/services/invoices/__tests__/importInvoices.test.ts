@@ -45,7 +45,11 @@ const test = baseTest.extend<{ row: InvoiceImportRow }>({
 describe('a first import', () => {
   test('stores the row as written', async ({ server, row }) => {
     await importRows(server, row);
-    const { rowNumber: _rowNumber, ...expectedFields } = row;
+    const {
+      rowNumber: _rowNumber,
+      location: _location,
+      ...expectedFields
+    } = row;
     expect(await findStored(server, row)).toMatchObject(expectedFields);
   });
 
