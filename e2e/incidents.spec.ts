@@ -76,7 +76,6 @@ function postOperatorReply(
 
 test('acceptance check 7: a report made in airplane mode is pending, then open', async ({
   app,
-  page,
   passenger,
   line,
 }) => {

@@ -64,6 +64,16 @@ describe('delivery', () => {
     await expect.poll(scenario.listStoredIncidents).toHaveLength(1);
   });
 
+  test('a timer retries', async ({ scenario, onTestFinished }) => {
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    await scenario.phone.restartApp();
+    scenario.proxy.faults.push('droppedRequest');
+    await scenario.sendReport();
+    vi.advanceTimersByTime(MINUTE_MS);
+    await expect.poll(scenario.listStoredIncidents).toHaveLength(1);
+  });
+
   test('a 429 makes no request before Retry-After, even after a restart', async ({
     scenario,
   }) => {

@@ -30,12 +30,7 @@ export const incidentSeveritySchema = z.enum(['low', 'medium', 'high']);
 export type IncidentSeverity = z.infer<typeof incidentSeveritySchema>;
 
 /** The server's states. `pending_send` exists only in the app's outbox. */
-export const incidentStateSchema = z.enum([
-  'open',
-  'in_review',
-  'answered',
-  'closed',
-]);
+const incidentStateSchema = z.enum(['open', 'in_review', 'answered', 'closed']);
 export type IncidentState = z.infer<typeof incidentStateSchema>;
 
 const authorRoleSchema = z.enum(['operator', 'passenger']);
