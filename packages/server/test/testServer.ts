@@ -34,9 +34,11 @@ export function createUniqueEmail() {
 }
 
 async function truncateTables(db: Database) {
-  const tableNames = (await db.introspection.getTables())
-    .filter(({ schema, name }) => schema === 'public' && name !== 'staff_keys')
-    .map(({ name }) => sql.table(name));
+  const { rows } = await sql`
+    select tablename from pg_tables
+    where schemaname = 'public' and tablename !~ '^(staff_keys|kysely_)'
+  `.execute(db);
+  const tableNames = rows.map(({ tablename }) => sql.table(tablename));
   try {
     await sql`truncate ${sql.join(tableNames)}`.execute(db);
   } catch (error) {

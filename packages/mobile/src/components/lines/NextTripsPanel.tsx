@@ -23,17 +23,17 @@ import { TRIP_STATUS_TONES } from '../../helpers/statusTones';
 // A longer countdown does not fit half the panel; the day is shown instead.
 const MAX_COUNTDOWN_MINUTES = 59;
 
-interface TripOptionProps {
+interface TripChoiceProps {
   trip: Trip;
   isSelected: boolean;
   onPress: (trip: Trip) => void;
 }
 
-function TripOption({
+function TripChoice({
   trip,
   isSelected,
   onPress,
-}: TripOptionProps): ReactElement {
+}: TripChoiceProps): ReactElement {
   const { formatTime, formatDay, formatTimeWithOtherDay } = useTimeFormat();
   const { formatCountdown, speakCountdown, formatStatus, speakStatus } =
     useTripFormat();
@@ -117,7 +117,7 @@ export function NextTripsPanel({
               {t(`trips:direction.${direction}`)}
             </Text>
             {tripsByDirection[direction].map(trip => (
-              <TripOption
+              <TripChoice
                 key={trip.id}
                 trip={trip}
                 isSelected={trip.id === selectedTripId}
