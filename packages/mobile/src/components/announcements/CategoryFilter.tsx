@@ -63,7 +63,7 @@ export function CategoryFilter({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pills: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   pill: {
     alignItems: 'center',
     paddingHorizontal: 14,

@@ -41,6 +41,7 @@ export const announcements = defineTranslations(
       title: 'Know before you leave',
       message:
         'Get notified of delays, route changes and other news about your lines.',
+      summary: 'Get news about your lines?',
       accept: 'Notify me',
       decline: 'Not now',
       enabled: 'Notifications are on. You can adjust them in Profile.',
@@ -86,6 +87,7 @@ export const announcements = defineTranslations(
       title: 'Saiba antes de sair',
       message:
         'Receba notificações de atrasos e outros avisos das suas linhas.',
+      summary: 'Receber avisos das suas linhas?',
       accept: 'Quero receber',
       decline: 'Agora não',
       enabled: 'Notificações ativadas. Você pode ajustá-las no Perfil.',

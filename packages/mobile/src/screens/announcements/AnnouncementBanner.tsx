@@ -24,7 +24,7 @@ export function AnnouncementBanner(): ReactElement {
   return (
     <View style={[styles.overlay, { top, left, right }]}>
       {content && (
-        <GestureDetector key={content.id} gesture={swipeUp}>
+        <GestureDetector gesture={swipeUp}>
           <Animated.View
             entering={FadeInUp}
             exiting={FadeOutUp}

@@ -3,7 +3,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -13,32 +13,33 @@ import { Text } from '../../components/common/Text';
 import { usePushOffer } from '../../hooks/usePushOffer';
 import { shadows, sizes, spacing } from '../../theme/tokens';
 
-// The card does not scroll, and must leave room for the list on a small phone.
-const MAX_FONT_SCALE = 1.4;
+// The card does not scroll, so large text leaves no room for the explanation.
+const MAX_DETAILED_FONT_SCALE = 1.3;
 
 export function PushOffer(): ReactElement | null {
   const { t } = useTranslation('announcements');
   const { isDue, acceptOffer, closeOffer } = usePushOffer();
+  const { fontScale } = useWindowDimensions();
   if (!isDue) return null;
 
   return (
     <Animated.View entering={FadeInDown}>
       <Card style={styles.card}>
-        <View style={styles.message}>
-          <IconTile icon={BellRing} size={40} />
-          <View style={layoutStyles.fill}>
-            <Text
-              role="heading"
-              variant="row"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {t('pushOffer.title')}
-            </Text>
-            <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {t('pushOffer.message')}
-            </Text>
+        {fontScale > MAX_DETAILED_FONT_SCALE ? (
+          <Text role="heading" variant="control">
+            {t('pushOffer.summary')}
+          </Text>
+        ) : (
+          <View style={styles.message}>
+            <IconTile icon={BellRing} size={40} />
+            <View style={layoutStyles.fill}>
+              <Text role="heading" variant="row">
+                {t('pushOffer.title')}
+              </Text>
+              <Text variant="secondary">{t('pushOffer.message')}</Text>
+            </View>
           </View>
-        </View>
+        )}
         <View style={styles.actions}>
           <Button
             variant="plain"
