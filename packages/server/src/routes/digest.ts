@@ -12,6 +12,7 @@ import {
 } from '../services/digest/unsubscribe';
 import { renderUnsubscribePage } from '../services/digest/unsubscribePage';
 import { definePublicRoute, type Route } from './defineRoute';
+import { selectLanguage } from './pages';
 
 const PAGE_CONTRACT = {
   path: `${UNSUBSCRIBE_PATH}/:token`,
@@ -21,18 +22,15 @@ const PAGE_CONTRACT = {
 };
 
 function respondWithPage(
-  { operator }: ServerContext,
-  response: Response,
+  context: ServerContext,
+  httpResponse: Response,
   subscriber: Subscriber | undefined
 ): string {
-  if (!subscriber) response.status(404);
-  const browserLanguage =
-    response.req.acceptsLanguages('en', 'pt') === 'pt' ? 'pt-BR' : 'en';
-  return renderUnsubscribePage(
-    subscriber,
-    subscriber?.language ?? browserLanguage,
-    operator.name
-  );
+  if (!subscriber) httpResponse.status(404);
+  const language =
+    subscriber?.language ??
+    selectLanguage({ context, httpResponse, query: {} });
+  return renderUnsubscribePage(subscriber, language, context.operator.name);
 }
 
 export const digestRoutes: Route[] = [
