@@ -49,11 +49,13 @@ export function LineDisclosure({
         onPress={onToggle}
         style={styles.header}
       >
-        <View style={styles.badge}>
-          <LineBadge code={line.code} />
-        </View>
         <View style={styles.names}>
-          <Text variant="row">{line.name}</Text>
+          <View style={styles.title}>
+            <LineBadge code={line.code} />
+            <Text variant="row" style={styles.name}>
+              {line.name}
+            </Text>
+          </View>
           <Text variant="secondary" color={isInDistrict ? 'good' : 'secondary'}>
             {subtitle}
           </Text>
@@ -78,6 +80,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  badge: { maxWidth: '34%' },
-  names: { flex: 1 },
+  names: { flex: 1, gap: spacing.xs },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

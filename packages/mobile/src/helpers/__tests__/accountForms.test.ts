@@ -72,7 +72,13 @@ describe('filterBoardableStops', () => {
 });
 
 describe('chooseStop', () => {
-  const buildStop = (id: string, lineId: string) => ({ id, lineId, name: id });
+  const toUuid = (hexDigit: string) =>
+    `00000000-0000-0000-0000-00000000000${hexDigit.toLowerCase()}`;
+  const buildStop = (id: string, lineId: string) => ({
+    id: toUuid(id),
+    lineId: toUuid(lineId),
+    name: id,
+  });
 
   test.each([
     { returnLineId: 'A', nextLineId: 'A', isKept: true },

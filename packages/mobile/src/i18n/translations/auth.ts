@@ -52,7 +52,7 @@ export const auth = defineTranslations(
       emailPlaceholder: 'voce@exemplo.com',
       sendCode: 'Enviar código',
       haveCode: 'Já tenho um código',
-      hint: 'Enviamos um código de 6 dígitos por e-mail. Não precisa de senha.',
+      hint: 'Enviamos por e-mail um código de 6 dígitos. Não precisa de senha.',
       sessionEnded: 'Sua sessão terminou. Entre de novo para continuar.',
     },
     code: {

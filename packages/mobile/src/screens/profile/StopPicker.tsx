@@ -170,7 +170,7 @@ export function StopPicker({
       onLayout={() =>
         listRef.current?.scrollToOffset({
           offset: pickerOffsetRef.current,
-          animated: true,
+          animated: false,
         })
       }
       style={{ height: windowHeight / 2 }}

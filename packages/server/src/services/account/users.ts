@@ -13,6 +13,7 @@ import {
   type ServiceContext,
 } from '../context';
 import { InvalidInputError, UnauthorizedError } from '../errors';
+import { STOP_LOCATION_COLUMNS } from '../lines/stops';
 
 /** For a request that was authenticated just before its account's deletion. */
 export function createDeletedAccountError(): UnauthorizedError {
@@ -26,17 +27,7 @@ async function findChosenStop(
   if (stopId === null) return null;
   const row = await db
     .selectFrom('stops')
-    .select([
-      'id',
-      'lineId',
-      'direction',
-      'name',
-      'street',
-      'district',
-      'lat',
-      'lng',
-      'archivedAt',
-    ])
+    .select([...STOP_LOCATION_COLUMNS, 'archivedAt'])
     .where('id', '=', stopId)
     .executeTakeFirst();
   if (!row) return null;

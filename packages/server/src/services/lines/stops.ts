@@ -8,6 +8,17 @@ import {
 import { matchAny } from '../../database/expressions';
 import type { ServiceContext } from '../context';
 
+export const STOP_LOCATION_COLUMNS = [
+  'id',
+  'lineId',
+  'direction',
+  'name',
+  'street',
+  'district',
+  'lat',
+  'lng',
+] as const;
+
 /** Lists each stop once, however many of the patterns serve it. */
 export async function loadStopPatterns(
   { db }: ServiceContext,
@@ -22,16 +33,7 @@ export async function loadStopPatterns(
   const stopIds = new Set(patterns.flatMap(pattern => pattern.stopIds));
   const stops = await db
     .selectFrom('stops')
-    .select([
-      'id',
-      'lineId',
-      'direction',
-      'name',
-      'street',
-      'district',
-      'lat',
-      'lng',
-    ])
+    .select(STOP_LOCATION_COLUMNS)
     .where('id', '=', matchAny([...stopIds]))
     .orderBy('id')
     .execute();
