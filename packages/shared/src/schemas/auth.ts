@@ -12,7 +12,7 @@ import {
 
 export const EMAIL_CODE_LENGTH = 6;
 
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string()
   .trim()
   .regex(
