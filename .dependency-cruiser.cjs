@@ -9,18 +9,16 @@ function forbidImports(name, from, to) {
 
 /** Each layer may import only the layers after it. Type imports are exempt. */
 function createLayerRules(root, layers) {
-  return layers
-    .slice(1)
-    .map((layer, index) =>
-      forbidImports(
-        'layer-imports-higher-layer',
-        { path: `${root}/(${layer})/` },
-        {
-          path: `${root}/(${layers.slice(0, index + 1).join('|')})/`,
-          dependencyTypesNot: ['type-only'],
-        }
-      )
-    );
+  return layers.slice(1).map((layer, index) =>
+    forbidImports(
+      'layer-imports-higher-layer',
+      { path: `${root}/(${layer})/` },
+      {
+        path: `${root}/(${layers.slice(0, index + 1).join('|')})/`,
+        dependencyTypesNot: ['type-only'],
+      }
+    )
+  );
 }
 
 module.exports = {
@@ -69,7 +67,7 @@ module.exports = {
     ),
     forbidImports(
       'native-library-imported-outside-adapters',
-      { pathNot: `${MOBILE}/native/` },
+      { pathNot: `${MOBILE}/native/|metro\\.config` },
       {
         path: 'node_modules/(@react-native-(async-storage|clipboard|community|google-signin)|@sentry|react-native-(config|device-info|keychain|localize|maps|pdf|webview))/',
       }

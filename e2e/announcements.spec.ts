@@ -6,10 +6,7 @@ import type {
   TestServer,
 } from '../packages/server/test/testServer';
 import { createTestLine } from '../packages/server/test/timetableFixtures';
-import {
-  expectAccessibleInBothThemes,
-  signInWithCode,
-} from './support/accountSteps';
+import { signInWithCode } from './support/accountSteps';
 import { test as baseTest, expect } from './support/fixtures';
 import { startSystemDriver, type SystemDriver } from './support/systemDriver';
 
@@ -316,13 +313,13 @@ test('the announcement screens are accessible in both themes', async ({
   await expect(app.getVisibleText('Notify me')).toBeVisible();
   await publishTestAnnouncement(server, { ...HOLIDAY, lineIds: [line.id] });
   await expect(getBanners(page)).toBeVisible();
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 
   await app.openTab('Announcements');
   await expect(getRows(page)).toBeVisible();
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 
   await getRows(page).click();
   await expect(getDetailHeading(page)).toBeVisible();
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 });

@@ -264,21 +264,15 @@ test('the finance screens have no accessibility violations', async ({
   invoice,
   bank: _bank,
 }) => {
-  async function checkBothThemes() {
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await app.expectNoAccessibilityViolations();
-    }
-  }
   await createTestInvoice(server, { ...invoice, dueDate: '2027-01-04' });
   await createTestInvoice(server, { email: invoice.email, month: '2027-02' });
 
   await openFinance(app);
   await expect(app.getVisibleText('February 2027')).toBeVisible();
-  await checkBothThemes();
+  await app.expectNoAccessibilityViolations();
   await app.pressButton(/^January 2027, Overdue/);
-  await checkBothThemes();
+  await app.expectNoAccessibilityViolations();
   await app.pressButton('Open duplicate slip');
   await expect(page.getByText(SAMPLE_WARNING)).toBeVisible();
-  await checkBothThemes();
+  await app.expectNoAccessibilityViolations();
 });

@@ -343,31 +343,25 @@ test('the incident screens have no accessibility violations', async ({
   passenger,
   line,
 }) => {
-  async function checkBothThemes() {
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await app.expectNoAccessibilityViolations();
-    }
-  }
   await postOperatorReply(server, await createTestIncident(passenger, line));
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open(passenger);
 
   await app.openTab('Incidents');
   await expect(getRow(app)).toBeVisible();
-  await checkBothThemes();
+  await app.expectNoAccessibilityViolations();
 
   await getRow(app).click();
   await expect(getTimelineItems(app)).toHaveCount(2);
-  await checkBothThemes();
+  await app.expectNoAccessibilityViolations();
 
   await app.pressButton('Back');
   await app.pressButton('New incident');
   await app.pressButton('Send report');
   await expect(page.getByRole('alert')).toHaveCount(2);
-  await checkBothThemes();
+  await app.expectNoAccessibilityViolations();
 
   await app.pressButton('Other line');
   await expect(page.getByRole('dialog')).toBeVisible();
-  await checkBothThemes();
+  await app.expectNoAccessibilityViolations();
 });

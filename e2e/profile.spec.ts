@@ -3,7 +3,6 @@ import {
   createTestTrip,
 } from '../packages/server/test/timetableFixtures';
 import {
-  expectAccessibleInBothThemes,
   getField,
   openProfileScreen,
   pressRow,
@@ -232,7 +231,7 @@ test('the profile screens have no accessibility violations', async ({
   await server.createPassenger({ email: passenger.email });
   await app.open(passenger);
   await app.pressButton('Profile');
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 
   for (const title of [
     'Personal data',
@@ -244,7 +243,7 @@ test('the profile screens have no accessibility violations', async ({
   ]) {
     await pressRow(app, title);
     await expect(page.getByRole('progressbar')).toHaveCount(0);
-    await expectAccessibleInBothThemes(app);
+    await app.expectNoAccessibilityViolations();
     await app.pressButton('Back');
   }
 });

@@ -1,7 +1,6 @@
 import { createPassengerWithRecords } from '../packages/server/test/accountFixtures';
 import { createTestInvoice } from '../packages/server/test/invoiceFixtures';
 import {
-  expectAccessibleInBothThemes,
   expectSignInScreen,
   getField,
   openProfileScreen,
@@ -193,10 +192,10 @@ test('the privacy page leads to deletion by e-mailed code', async ({
   passenger,
 }) => {
   await page.goto(`${stack.previewUrl}/api/privacy`);
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
   await page.getByRole('link', { name: 'Delete your account' }).click();
   await requestCode(app, passenger.email);
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 
   await getField(app, 'Code').fill(server.getLatestCode(passenger.email));
   await app.pressButton('Delete my account');

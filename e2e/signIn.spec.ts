@@ -1,6 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@vaivem/shared';
 import {
-  expectAccessibleInBothThemes,
   expectSignInScreen,
   getField,
   openProfileScreen,
@@ -138,13 +137,13 @@ test('the sign-in screens have no accessibility violations', async ({
 }) => {
   await app.open();
   await expectSignInScreen(app);
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 
   await requestCode(app, EMAIL);
   await getField(app, 'Code').fill('123');
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 
   await getField(app, 'Code').fill(server.getLatestCode(EMAIL));
   await app.pressButton('Continue');
-  await expectAccessibleInBothThemes(app);
+  await app.expectNoAccessibilityViolations();
 });

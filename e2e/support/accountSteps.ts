@@ -48,10 +48,3 @@ export async function expectSignInScreen({ page }: AppDriver) {
 export function readPhoneStorage({ page }: AppDriver) {
   return page.evaluate(() => JSON.stringify(Object.entries(localStorage)));
 }
-
-export async function expectAccessibleInBothThemes(app: AppDriver) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await app.page.emulateMedia({ colorScheme });
-    await app.expectNoAccessibilityViolations();
-  }
-}

@@ -142,15 +142,19 @@ export class AppDriver {
     await this.page.getByRole('radio', { name, exact: true }).click();
   }
 
+  /** Checks both themes and leaves the light one active. */
   async expectNoAccessibilityViolations() {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .setLegacyMode()
-      .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`)
-      )
-    ).toEqual([]);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      const { violations } = await new AxeBuilder({ page: this.page })
+        .setLegacyMode()
+        .analyze();
+      expect(
+        violations.flatMap(({ id, nodes }) =>
+          nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`)
+        )
+      ).toEqual([]);
+    }
   }
 
   private async interceptNetwork() {

@@ -18,7 +18,7 @@ export function isOpenIncident(incident: ListedIncident): boolean {
   return OPEN_STATUSES.includes(getIncidentStatus(incident));
 }
 
-export function hasUnseenReply(incident: ListedIncident): boolean {
+function hasUnseenReply(incident: ListedIncident): boolean {
   return 'hasUnseenReply' in incident && incident.hasUnseenReply;
 }
 

@@ -15,7 +15,7 @@ export interface MapMarker {
 }
 
 /** Straight segments through `coordinates`, in order. */
-export interface MapPolyline {
+interface MapPolyline {
   id: string;
   coordinates: Coordinate[];
   color: string;

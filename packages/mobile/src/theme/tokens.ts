@@ -32,7 +32,7 @@ const lightColors = {
   scrim: '#0B0C0F99',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 /** A foreground colour that has a matching `<tone>Tint` background. */

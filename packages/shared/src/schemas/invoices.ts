@@ -67,10 +67,9 @@ export const issueInvoiceRequestSchema = z.object({
   pixCode: createSingleLineSchema({ max: 512 }),
   slipUrl: createSingleLineSchema({ max: 2048 }),
 });
-export type IssueInvoiceRequest = z.infer<typeof issueInvoiceRequestSchema>;
 
 /** Staff cannot set `overdue`: it follows from the due date. */
-export const paymentStatusSchema = invoiceStatusSchema.exclude(['overdue']);
+const paymentStatusSchema = invoiceStatusSchema.exclude(['overdue']);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 export const updateInvoiceRequestSchema = z.object({

@@ -46,7 +46,6 @@ export const stopLocationSchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
 });
-export type StopLocation = z.infer<typeof stopLocationSchema>;
 
 export const stopSchema = stopLocationSchema.extend({
   sequence: z.int().positive(),

@@ -1,11 +1,11 @@
 // Offers to make a stop the passenger's boarding stop for its direction.
 
 import type { Stop, UpdateUserRequest, User } from '@vaivem/shared';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { showToast } from '../../components/common/Toast';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useUpdateUser } from '../../hooks/useUpdateUser';
 import { useUser } from '../../hooks/useUser';
@@ -40,12 +40,10 @@ export function OwnStopSheet({
   const user = useUser().data;
   const updateUser = useUpdateUser();
   const getErrorMessage = useErrorMessage();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => updateUser(buildStopChange(stop, user)),
-    onSuccess() {
-      onClose();
-      showToast({ message: t('ownStop.saved', { stop: stop.name }) });
-    },
+  const { run, isPending, error } = useAsyncAction(async () => {
+    await updateUser(buildStopChange(stop, user));
+    onClose();
+    showToast({ message: t('ownStop.saved', { stop: stop.name }) });
   });
 
   return (
@@ -55,8 +53,8 @@ export function OwnStopSheet({
       message={t(`ownStop.${stop.direction}`)}
       confirmLabel={t('ownStop.action')}
       isBusy={isPending}
-      error={error && getErrorMessage(error)}
-      onConfirm={() => mutate()}
+      error={error ? getErrorMessage(error) : null}
+      onConfirm={run}
       onCancel={onClose}
     />
   );
