@@ -126,6 +126,15 @@ describe('CSV', () => {
     expect(warnings).toEqual(['Ignored columns: "motorista".']);
   });
 
+  test('a stop repeated for other days keeps its street', async () => {
+    const [line] = await readLines(`linha,sentido,dias,ponto,rua,viagem 1
+      1,ida,seg,Luz,Rua Mauá,6h
+      1,ida,seg,Sé,,6h10
+      1,ida,sáb,Luz,,7h
+      1,ida,sáb,Sé,,7h10`);
+    expect(line!.schedules[1]!.pattern.stops[0]!.street).toBe('Rua Mauá');
+  });
+
   test('the default list has the stops that no single trip serves together', async () => {
     const [line] = await readLines(`linha,sentido,dias,ponto,viagem 1,viagem 2
       1,ida,seg,Luz,6h,7h

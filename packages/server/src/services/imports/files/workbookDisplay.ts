@@ -2,6 +2,7 @@
 // zero-padded number formats (7 shown as 07) and formula errors, which the
 // library returns as empty cells.
 
+import { memoize } from '../../timetable/collections';
 import { parseCellAddress } from './cellAddress';
 
 export interface CellDisplay {
@@ -19,7 +20,6 @@ interface WorksheetDisplay {
 }
 
 const ZERO_PADDED_FORMAT = /^0{2,30}$/;
-const ATTRIBUTE = /\s+(?:\w+:)?(\w+)="([^"]*)"/gy;
 const VALUE_ELEMENT = /<(?:\w+:)?(?:v|is)>/;
 const ERROR_VALUE = /v>(#[^<]+)</;
 
@@ -28,11 +28,12 @@ function splitElements(xml: string, tagName: string): string[] {
   return xml.split(new RegExp(`<(?:\\w+:)?${tagName}(?=[\\s/>])`)).slice(1);
 }
 
+const getAttributePattern = memoize(
+  (name: string) => new RegExp(`^[^>]*?[\\s:]${name}="([^"]*)"`)
+);
+
 function getAttribute(element: string, name: string): string | undefined {
-  for (const [, attributeName, value] of element.matchAll(ATTRIBUTE)) {
-    if (attributeName === name) return value;
-  }
-  return undefined;
+  return getAttributePattern(name).exec(element)?.[1];
 }
 
 /** The zero-padded width of each cell style, by style index. */

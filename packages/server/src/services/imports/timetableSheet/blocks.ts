@@ -79,11 +79,17 @@ function parseStop(row: TimetableRow, problems: TimetableProblems): StopInput {
 /** An empty or merged cell repeats the value above it, within one line. */
 function parseBlockKey(
   row: TimetableRow,
-  previous: BlockKey | undefined,
+  previous: Block | undefined,
   problems: TimetableProblems
 ): BlockKey {
+  const isRepeated = (
+    block: Block,
+    column: 'line' | 'direction' | 'days'
+  ): boolean =>
+    ['', getCell(block.firstRow, column)].includes(getCell(row, column));
+
   const code =
-    previous && !getCell(row, 'line')
+    previous && isRepeated(previous, 'line')
       ? previous.code
       : problems.parseCell(row, 'line', parseCode);
   const above =
@@ -93,11 +99,11 @@ function parseBlockKey(
   return {
     code,
     direction:
-      above && !getCell(row, 'direction')
+      above && isRepeated(above, 'direction')
         ? above.direction
         : problems.parseCell(row, 'direction', parseDirection),
     weekdays:
-      above && !getCell(row, 'days')
+      above && isRepeated(above, 'days')
         ? above.weekdays
         : problems.parseCell(row, 'days', parseWeekdays),
   };

@@ -76,21 +76,15 @@ function buildSchedules({
 }
 
 /** Name and street identify a stop, and a repeated stop often omits the street. */
-function fillBlankStreets(blocks: TripBlock[]): void {
-  for (const directionBlocks of groupBy(
-    blocks,
-    block => block.direction
-  ).values()) {
-    const stops = directionBlocks.flatMap(block =>
-      block.stopRows.map(({ stop }) => stop)
-    );
-    for (const namesakes of groupBy(stops, stop =>
-      normalizeText(stop.name)
-    ).values()) {
-      for (const stop of namesakes) {
-        stop.street ||= namesakes.find(other => other.street)?.street ?? '';
-      }
-    }
+function fillBlankStreets(blocks: TripBlock[], direction: Direction): void {
+  const stops = blocks
+    .filter(block => block.direction === direction)
+    .flatMap(block => block.stopRows.map(({ stop }) => stop));
+  for (const stop of stops.filter(({ street }) => !street)) {
+    const name = normalizeText(stop.name);
+    stop.street =
+      stops.find(other => other.street && normalizeText(other.name) === name)
+        ?.street ?? '';
   }
 }
 
@@ -119,7 +113,8 @@ export function buildSheetLine(
   blocks: [TripBlock, ...TripBlock[]],
   problems: TimetableProblems
 ): LineInput {
-  fillBlankStreets(blocks);
+  fillBlankStreets(blocks, 'outbound');
+  fillBlankStreets(blocks, 'return');
   const defaultPatterns = {
     outbound: buildDefaultPattern(blocks, 'outbound'),
     return: buildDefaultPattern(blocks, 'return'),
