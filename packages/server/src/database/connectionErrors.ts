@@ -1,4 +1,4 @@
-// Tells a database outage from a failed query.
+// Tells a temporary database failure from a faulty query.
 
 const SOCKET_ERROR_CODES = new Set([
   'EAI_AGAIN',
@@ -11,8 +11,8 @@ const SOCKET_ERROR_CODES = new Set([
   'ETIMEDOUT',
 ]);
 
-// Connection exception, insufficient resources, operator intervention.
-const OUTAGE_SQLSTATE = /^(08|53|57)/;
+// Connection exception, insufficient resources, operator intervention, deadlock.
+const OUTAGE_SQLSTATE = /^(08|53|57|40P01)/;
 
 // pg gives these errors no code.
 const CLIENT_ERROR_MESSAGE =

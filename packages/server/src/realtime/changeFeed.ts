@@ -70,7 +70,11 @@ export class ChangeFeed extends EventEmitter<ChangeFeedEvents> {
     });
     client.on('error', error => this.discardClient(client, error));
     client.on('notification', ({ payload = '' }) => {
-      this.emit('change', JSON.parse(payload) as Change);
+      try {
+        this.emit('change', JSON.parse(payload) as Change);
+      } catch (error) {
+        this.logger.warn({ error }, 'notification ignored');
+      }
     });
 
     try {

@@ -59,17 +59,22 @@ export async function enqueueDigests(context: ServiceContext): Promise<void> {
         throughSequence: await getLatestSequence(transaction),
       })
       .onConflict(conflict => conflict.doNothing())
-      .returning('date')
+      .returningAll()
       .executeTakeFirst();
-    if (!insertedDigest) return;
+    if (
+      !insertedDigest ||
+      insertedDigest.afterSequence === insertedDigest.throughSequence
+    )
+      return;
 
-    const recipients = await selectDigestEntries(transaction, date)
-      .select('users.id')
-      .distinct()
+    const subscribers = await transaction.db
+      .selectFrom('preferences')
+      .select('userId')
+      .where('emailDigest', '=', true)
       .execute();
     await enqueueJobs(
       transaction.db,
-      recipients.map(({ id: userId }) => ({
+      subscribers.map(({ userId }) => ({
         name: SEND_DIGEST_JOB,
         payload: { userId, date },
         key: getUserJobKey(userId, `${SEND_DIGEST_JOB}:${date}`),
@@ -80,7 +85,7 @@ export async function enqueueDigests(context: ServiceContext): Promise<void> {
   });
 }
 
-/** Sends nothing to a passenger who has unsubscribed in the meantime. */
+/** Sends nothing to a passenger who has no news or has since unsubscribed. */
 export async function sendDigest(
   context: ServerContext,
   { userId, date }: { userId: string; date: string }
