@@ -16,10 +16,13 @@ import { useResources } from './useResources';
 interface Alternatives {
   visits: StopVisit[];
   isLoading: boolean;
+  /** False when an empty `visits` may only mean that a schedule is missing. */
+  isConclusive: boolean;
 }
 
 export function useAlternatives(ride: UnavailableRide): Alternatives {
-  const candidateLines = listCandidateLines(useLines().data ?? [], ride);
+  const lines = useLines().data;
+  const candidateLines = listCandidateLines(lines ?? [], ride);
   const { items: schedules, isLoading } = useResources(
     candidateLines.map(line => getLineScheduleResource(line.id, ride.direction))
   );
@@ -30,5 +33,7 @@ export function useAlternatives(ride: UnavailableRide): Alternatives {
   const visits = useClock(now =>
     selectAlternatives(candidateVisits, ride, now)
   );
-  return { visits, isLoading };
+  const isConclusive =
+    lines !== undefined && schedules.length === candidateLines.length;
+  return { visits, isLoading, isConclusive };
 }

@@ -1,7 +1,9 @@
 // Where the passenger boards in a direction, and the trips that call there.
 
-import type { ChosenStop, Direction } from '@vaivem/shared';
+import { MINUTE_MS, type ChosenStop, type Direction } from '@vaivem/shared';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useSession } from '../context/AppContext';
 import { listStopVisits, type StopVisit } from '../helpers/lineSchedule';
 import { getLineStopsResource } from '../services/lines';
 import { getLineScheduleResource } from '../services/trips';
@@ -32,9 +34,20 @@ export function useOwnStop(direction: Direction): ChosenStop | undefined {
 export function useStopVisits(
   stop: ChosenStop | undefined
 ): StopVisit[] | undefined {
+  const isSocketOffline = useStore(
+    useSession().socket.state,
+    ({ status }) => status === 'offline'
+  );
+  // Without live events, the schedule is polled as often as the board.
+  const polling = isSocketOffline && { refetchIntervalMs: MINUTE_MS };
   const [schedule] = useResources(
     stop && !stop.isArchived
-      ? [getLineScheduleResource(stop.lineId, stop.direction)]
+      ? [
+          {
+            ...getLineScheduleResource(stop.lineId, stop.direction),
+            ...polling,
+          },
+        ]
       : []
   ).items;
   const stopId = stop?.id;

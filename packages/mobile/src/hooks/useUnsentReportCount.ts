@@ -1,13 +1,24 @@
-// How many queued or drafted reports a sign-out would erase.
+// How many queued reports and drafts a sign-out would erase.
 
 import { useStore } from 'zustand';
 import { useSession } from '../context/AppContext';
-import { getReportDraftStore } from '../stores/incidentDrafts';
+import {
+  getReplyDraftStore,
+  getReportDraftStore,
+} from '../stores/incidentDrafts';
 import { useOutbox } from './useOutbox';
 
 export function useUnsentReportCount(): number {
-  const draftCount = useStore(getReportDraftStore(useSession()), draft =>
+  const session = useSession();
+  const { reports, unreadableIds } = useOutbox();
+  const reportDraftCount = useStore(getReportDraftStore(session), draft =>
     draft.values ? 1 : 0
   );
-  return useOutbox().reports.length + draftCount;
+  const replyDraftCount = useStore(
+    getReplyDraftStore(session),
+    drafts => Object.keys(drafts).length
+  );
+  return (
+    reports.length + unreadableIds.length + reportDraftCount + replyDraftCount
+  );
 }

@@ -6,6 +6,7 @@ import {
   hashKey,
   QueryClient,
   type Query,
+  type QueryState,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import type { ApiClient } from './apiClient';
@@ -16,6 +17,23 @@ import { VersionRegistry } from './versionRegistry';
 
 const STALE_TIME_MS = 30 * SECOND_MS;
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
+const MIN_REFETCH_DELAY_MS = 250;
+
+/**
+ * The time left until the next retry or poll. TanStack Query restarts its timer
+ * on every patch, so with a fixed interval live events would prevent polling.
+ */
+function getRefetchDelayMs(
+  { error, fetchStatus, dataUpdatedAt, errorUpdatedAt }: QueryState,
+  pollIntervalMs: number | undefined
+): number | false {
+  const intervalMs =
+    error && !isPermanentError(error) ? RETRY_INTERVAL_MS : pollIntervalMs;
+  if (intervalMs === undefined || fetchStatus === 'fetching') return false;
+
+  const dueAt = Math.max(dataUpdatedAt, errorUpdatedAt) + intervalMs;
+  return Math.max(dueAt - Date.now(), MIN_REFETCH_DELAY_MS);
+}
 
 export class ResourceCache {
   readonly versions = new VersionRegistry();
@@ -64,11 +82,12 @@ export class ResourceCache {
         );
         return archivedResponse?.data;
       },
-      initialDataUpdatedAt: () => archivedResponse?.updatedAt,
-      refetchInterval: ({ state: { error } }) =>
-        error && !isPermanentError(error)
-          ? RETRY_INTERVAL_MS
-          : resource.refetchIntervalMs,
+      // After the phone's clock is set back, a stored time is in the future,
+      // and the response would count as live until the clock reached it.
+      initialDataUpdatedAt: () =>
+        archivedResponse && Math.min(archivedResponse.updatedAt, Date.now()),
+      refetchInterval: ({ state }) =>
+        getRefetchDelayMs(state, resource.refetchIntervalMs),
     };
   }
 

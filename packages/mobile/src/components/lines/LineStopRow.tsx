@@ -15,7 +15,7 @@ interface LineStopRowProps {
   stop: Stop;
   trip: Trip | undefined;
   isOwnStop: boolean;
-  onPress: (stop: Stop) => void;
+  onPress?: (stop: Stop) => void;
 }
 
 export const LineStopRow = memo(function LineStopRow({
@@ -35,11 +35,13 @@ export const LineStopRow = memo(function LineStopRow({
   return (
     <ListRow
       testID={`line-stop-${stop.sequence}`}
+      accessible
+      role={onPress ? 'button' : 'group'}
       aria-label={sentence}
       title={stop.name}
       subtitle={address}
       hasChevron={false}
-      onPress={() => onPress(stop)}
+      onPress={onPress && (() => onPress(stop))}
       leading={
         <View style={styles.sequence}>
           <Text variant="label" color="accent">

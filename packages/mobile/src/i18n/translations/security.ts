@@ -22,9 +22,9 @@ export const security = defineTranslations(
         "Signed out here, but we couldn't reach the server. End this session in Security when you next sign in.",
     },
     unsentReports_one:
-      'A report on this device has not been sent yet and will be erased.',
+      'A report or reply on this device has not been sent yet and will be erased.',
     unsentReports_other:
-      '{{count}} reports on this device have not been sent yet and will be erased.',
+      '{{count}} reports or replies on this device have not been sent yet and will be erased.',
     endSession: {
       spokenAction: 'Sign out of {{device}}',
       title: 'Sign out of {{device}}?',
@@ -85,9 +85,9 @@ export const security = defineTranslations(
         'Você saiu daqui, mas o servidor não respondeu. Encerre esta sessão em Segurança quando entrar de novo.',
     },
     unsentReports_one:
-      'Um relato neste aparelho ainda não foi enviado e será apagado.',
+      'Um relato ou resposta neste aparelho ainda não foi enviado e será apagado.',
     unsentReports_other:
-      '{{count}} relatos neste aparelho ainda não foram enviados e serão apagados.',
+      '{{count}} relatos ou respostas neste aparelho ainda não foram enviados e serão apagados.',
     endSession: {
       spokenAction: 'Sair de {{device}}',
       title: 'Sair de {{device}}?',

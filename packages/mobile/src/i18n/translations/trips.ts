@@ -46,6 +46,7 @@ export const trips = defineTranslations(
     alternatives: {
       title: 'Alternatives',
       none: 'No other trip found for the next 12 hours.',
+      loadFailed: "We couldn't check other trips. Trying again.",
     },
     openMap: 'Map',
     reportIncident: 'Report incident',
@@ -93,6 +94,8 @@ export const trips = defineTranslations(
     alternatives: {
       title: 'Alternativas',
       none: 'Nenhuma outra viagem encontrada nas próximas 12 horas.',
+      loadFailed:
+        'Não foi possível consultar outras viagens. Tentando de novo.',
     },
     openMap: 'Mapa',
     reportIncident: 'Relatar ocorrência',

@@ -53,7 +53,10 @@ export function LinePane({
   };
   const schedules = [departures.outbound.schedule, departures.return.schedule];
   const missingSchedule = schedules.find(({ data }) => !data);
-  const { schedule, upcoming, running } = departures[direction];
+  const staleSchedule = schedules.find(
+    ({ data, freshness }) => data && freshness === 'stale'
+  );
+  const { upcoming, running } = departures[direction];
   const selectedVisit =
     upcoming.find(({ trip }) => trip.id === chosenTripId) ??
     upcoming.find(({ trip }) => trip.status !== 'cancelled');
@@ -74,7 +77,7 @@ export function LinePane({
 
   const header = (
     <View style={styles.header}>
-      <StaleBanner resource={schedule} />
+      {staleSchedule && <StaleBanner resource={staleSchedule} />}
       <LineOverview line={line} action={action} />
       {missingSchedule ? (
         <ResourcePlaceholder resource={missingSchedule} skeletonRowCount={2} />
@@ -125,7 +128,8 @@ export function LinePane({
               stop={stop}
               trip={trip}
               isOwnStop={stop.id === ownStop?.id}
-              onPress={setPressedStop}
+              // Nobody boards at the terminus.
+              onPress={stop === stops?.at(-1) ? undefined : setPressedStop}
             />
           )}
         />

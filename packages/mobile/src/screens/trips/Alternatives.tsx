@@ -20,7 +20,7 @@ export function Alternatives({
   onTripPress,
 }: AlternativesProps): ReactElement {
   const { t } = useTranslation('trips');
-  const { visits, isLoading } = useAlternatives(ride);
+  const { visits, isLoading, isConclusive } = useAlternatives(ride);
 
   return (
     <View>
@@ -36,7 +36,9 @@ export function Alternatives({
         (isLoading ? (
           <SkeletonList rowCount={1} />
         ) : (
-          <Text color="secondary">{t('alternatives.none')}</Text>
+          <Text color="secondary">
+            {t(isConclusive ? 'alternatives.none' : 'alternatives.loadFailed')}
+          </Text>
         ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { z } from 'zod';
 import { loadPhoneStorage } from '../phoneStorage';
 import { ResourceCache } from '../resourceCache';
@@ -81,12 +82,44 @@ test('a patch does not advance the time of the last update', async () => {
   ]);
 });
 
+test('live events do not postpone the refetch of the board', async () => {
+  const { cache, pendingResponses } = await createCache();
+  cache.setData(boardResource, { items: [], nextDeparture: null });
+  const unsubscribe = new QueryObserver(
+    cache.queryClient,
+    cache.getQueryOptions(boardResource)
+  ).subscribe(() => {});
+
+  await jest.advanceTimersByTimeAsync(40_000);
+  applyTripUpdates(cache, [buildTrip(1)]);
+  await jest.advanceTimersByTimeAsync(19_000);
+  expect(pendingResponses).toHaveLength(0);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(pendingResponses).toHaveLength(1);
+  unsubscribe();
+});
+
 test('a response is read back after a restart', async () => {
   const storage = createMemoryStorage();
   (await createCache(storage)).cache.setData(counterResource, 7);
   jest.advanceTimersByTime(1000);
 
   expect((await createCache(storage)).cache.getData(counterResource)).toBe(7);
+});
+
+test("a stored response is never newer than the phone's clock", async () => {
+  const storage = createMemoryStorage();
+  (await createCache(storage)).cache.setData(counterResource, 7);
+  jest.advanceTimersByTime(10_000);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  const { cache } = await createCache(storage);
+
+  cache.getData(counterResource);
+
+  expect(cache.listResponses(counterResource.key)).toEqual([
+    { data: 7, updatedAt: Date.now() },
+  ]);
 });
 
 test('an entry that the phone cannot read is a cache miss', async () => {

@@ -24,6 +24,17 @@ test('a slow response does not disturb an exact offset', async () => {
   expect(clock.now()).toBe(SERVER_TIME);
 });
 
+test('a response that waited for the phone to be unlocked is ignored', async () => {
+  const clock = await createClock();
+  clock.synchronize(SERVER_TIME + 500, PHONE_TIME);
+  const lockDurationMs = 13 * 60_000;
+  jest.advanceTimersByTime(lockDurationMs);
+
+  clock.synchronize(SERVER_TIME + 100, PHONE_TIME);
+
+  expect(clock.now()).toBe(SERVER_TIME + 500 + lockDurationMs);
+});
+
 test('the offset survives a restart', async () => {
   const storage = createMemoryStorage();
   (await createClock(storage)).synchronize(SERVER_TIME, PHONE_TIME);
