@@ -10,7 +10,7 @@ import type {
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import { publishChange } from '../src/services/changes';
-import { runWithTimetableLock } from '../src/services/timetable/timetableLock';
+import { runWithLock } from '../src/services/locks';
 import { test as serverTest } from './fixtures';
 import type { TestServer } from './testServer';
 
@@ -29,7 +29,7 @@ export function getInstant(time: string, date = FRIDAY) {
 }
 
 async function clearTimetable({ context, instance }: TestServer) {
-  await runWithTimetableLock(context, async ({ db }) => {
+  await runWithLock(context, 'timetable', async ({ db }) => {
     await sql`
       update users set boarding_stop_id = null;
       delete from favorite_lines;

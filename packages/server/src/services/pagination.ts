@@ -1,7 +1,11 @@
 // Keyset pagination. A cursor is the sort key of the last row of a page.
 
-import type { z } from 'zod';
+import { idSchema, instantInputSchema } from '@vaivem/shared';
+import { z } from 'zod';
 import { InvalidInputError } from './errors';
+
+/** The sort key of a list ordered by an instant, then by id. */
+export const instantSortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 export interface Page<Item> {
   items: Item[];

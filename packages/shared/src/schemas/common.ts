@@ -63,8 +63,12 @@ export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const versionSchema = z.int32().positive();
 
-export const instantSchema = z.iso
-  .datetime({ offset: true })
+export const instantSchema = z.iso.datetime({ offset: true });
+
+/** An instant from a client, converted to UTC before its range is checked. */
+export const instantInputSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(text => new Date(text).toISOString())
   .refine(text => SUPPORTED_YEAR.test(text), YEAR_RANGE_MESSAGE);
 
 export const dateSchema = z.iso

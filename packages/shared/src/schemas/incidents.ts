@@ -5,6 +5,7 @@ import {
   createTextSchema,
   cursorSchema,
   idSchema,
+  instantInputSchema,
   instantSchema,
   versionSchema,
 } from './common';
@@ -108,7 +109,7 @@ export const createIncidentRequestSchema = z.object({
   severity: incidentSeveritySchema,
   description: createTextSchema(INCIDENT_DESCRIPTION_LENGTH),
   lineIds: z.array(idSchema).min(1).max(MAX_INCIDENT_LINE_COUNT),
-  occurredAt: instantSchema.optional(),
+  occurredAt: instantInputSchema.optional(),
   tripId: idSchema.optional(),
 });
 export type CreateIncidentRequest = z.infer<typeof createIncidentRequestSchema>;

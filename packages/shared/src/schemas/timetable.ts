@@ -5,7 +5,7 @@ import {
   createSingleLineSchema,
   dateSchema,
   idSchema,
-  instantSchema,
+  instantInputSchema,
   versionSchema,
 } from './common';
 import { announcementContentSchema } from './announcements';
@@ -153,7 +153,7 @@ export const tripListSchema = z.object({ items: z.array(tripSchema) });
 export const createTripRequestSchema = z.object({
   lineId: idSchema,
   direction: directionSchema,
-  scheduledDeparture: instantSchema,
+  scheduledDeparture: instantInputSchema,
   /** Published for the line in the same transaction. */
   announcement: announcementContentSchema.optional(),
 });

@@ -43,13 +43,13 @@ beforeEach(async () => {
 });
 
 async function createDevice(pushToken: string = randomUUID()) {
-  const { api } = await server.createPassenger();
+  const { id: userId, api } = await server.createPassenger();
   await api.put('/me/preferences').send(ALL_CATEGORIES).expect(200);
   await api
     .put('/me/push-token')
     .send({ token: pushToken, platform: 'android' })
     .expect(204);
-  return { api, pushToken };
+  return { userId, api, pushToken };
 }
 
 async function insertDevices(deviceCount: number) {
@@ -72,6 +72,14 @@ async function insertDevices(deviceCount: number) {
 
 async function waitForJobs() {
   await expect.poll(() => countActiveJobs(server)).toBe(0);
+}
+
+async function countBlockedQueries() {
+  const { rows } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(server.context.db);
+  return rows.length;
 }
 
 async function deliverAnnouncement(overrides = {}) {
@@ -165,6 +173,32 @@ describe('tokens', () => {
     await deliverAnnouncement();
     expect(listSentTokens()).toEqual([token]);
   });
+
+  test.for([
+    ['sessions', 'userId'],
+    ['users', 'id'],
+  ])(
+    'a registration that races with a delete from %s gets a 401, not a deadlock',
+    async ([table, column]) => {
+      const { userId, api, pushToken } = await createDevice();
+      let status;
+      await server.context.db.transaction().execute(async db => {
+        await db
+          .selectFrom(table)
+          .select('id')
+          .where(column, '=', userId)
+          .forUpdate()
+          .execute();
+        status = api
+          .put('/me/push-token')
+          .send({ token: pushToken, platform: 'android' })
+          .then(response => response.status);
+        await expect.poll(countBlockedQueries).toBe(1);
+        await db.deleteFrom(table).where(column, '=', userId).execute();
+      });
+      expect(await status).toBe(401);
+    }
+  );
 
   test('a signed-out device gets nothing', async () => {
     const { api } = await createDevice();

@@ -219,6 +219,14 @@ describe('e-mail codes', () => {
     expect(log).not.toContain(body.token);
   });
 
+  test('a failed resend leaves the earlier code valid', async () => {
+    const email = createUniqueEmail();
+    const code = await requestCode(email);
+    vi.spyOn(server.context.mailer, 'send').mockRejectedValue(new Error('421'));
+    await postEmail(email).expect(503);
+    await postCode(email, code).expect(200);
+  });
+
   test('failed deliveries do not count towards the send limit', async () => {
     const email = createUniqueEmail();
     const send = vi

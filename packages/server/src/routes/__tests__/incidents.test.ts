@@ -89,6 +89,8 @@ describe('POST /incidents', () => {
     ['an unknown line', { lineIds: [randomUUID()] }],
     ['an unknown type', { type: 'weather' }],
     ['a future time', { occurredAt: '2999-01-01T00:00:00Z' }],
+    ['a time before 2000 in UTC', { occurredAt: '2000-01-01T00:00:00+03:00' }],
+    ['a malformed time', { occurredAt: 'yesterday' }],
   ] as const)(
     'rejects %s and names the field',
     async ([, overrides], { postIncident }) => {
@@ -284,6 +286,12 @@ describe('GET /incidents', () => {
     await passenger.api
       .get('/incidents')
       .expect(200, { items: [], openCount: 0, unseenCount: 0 });
+  });
+
+  test('an empty cursor gives the first page', async ({ passenger, line }) => {
+    const { id } = await createTestIncident(passenger, line);
+    const { body } = await passenger.api.get('/incidents?cursor=').expect(200);
+    expect(getIds(body.items)).toEqual([id]);
   });
 
   test('rejects a malformed cursor', async ({ passenger }) => {

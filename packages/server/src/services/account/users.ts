@@ -20,6 +20,22 @@ export function createDeletedAccountError(): UnauthorizedError {
   return new UnauthorizedError('The account no longer exists.');
 }
 
+/**
+ * Serializes the passenger's writes with each other and with account deletion
+ * until the transaction ends. Take it before any other row lock.
+ */
+export function lockUser(
+  { db }: ServiceContext,
+  userId: string
+): Promise<Pick<User, 'id' | 'language'>> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'language'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createDeletedAccountError);
+}
+
 async function findChosenStop(
   { db }: ServiceContext,
   stopId: string | null

@@ -11,13 +11,10 @@ import {
 import { sql } from 'kysely';
 import { matchAny } from '../../database/expressions';
 import { publishChange } from '../changes';
-import {
-  getTimestamp,
-  runInTransaction,
-  type ServiceContext,
-} from '../context';
+import { getTimestamp, type ServiceContext } from '../context';
 import { ConflictError, InvalidInputError, NotFoundError } from '../errors';
 import { enqueueJobs } from '../jobQueue';
+import { runWithLock } from '../locks';
 import { buildPage, decodeCursor, type Page } from '../pagination';
 
 export const ENQUEUE_PUSH_JOB = 'enqueue_push_batches';
@@ -131,13 +128,9 @@ export function publishAnnouncement(
   const lineIds = [...new Set(request.lineIds)];
   const content = { id, category, title, body, lineIds };
 
-  return runInTransaction(context, async transaction => {
+  // The lock makes sequences appear in order and without gaps.
+  return runWithLock(context, 'announcements', async transaction => {
     const { db, clock } = transaction;
-    // Held until commit, so that sequences appear in order and without gaps.
-    await sql`select pg_advisory_xact_lock(hashtext('announcements'))`.execute(
-      db
-    );
-
     const existing = await findAnnouncement(transaction, id);
     if (existing) {
       if (isDeepStrictEqual(existing, { ...existing, ...content })) {

@@ -88,7 +88,6 @@ export async function sendEmailCode(
     EMAIL_CODE_LENGTH,
     '0'
   );
-  await storeCode(context, { ...recipient, code });
 
   try {
     await pTimeout(
@@ -102,6 +101,9 @@ export async function sendEmailCode(
       { code: 'mail_unavailable', cause }
     );
   }
+
+  // Stored last, so that a failed resend leaves the earlier code valid.
+  await storeCode(context, { ...recipient, code });
 }
 
 // Each statement is atomic, so parallel attempts neither exceed the attempt

@@ -2,9 +2,8 @@
 
 import type { Incident } from '@vaivem/shared';
 import { matchAny } from '../../database/expressions';
-import { runInTransaction, type ServiceContext } from '../context';
+import type { ServiceContext } from '../context';
 import { getPassengerActor, selectIncidents } from './incidentQueries';
-import { lockPassenger } from './limits';
 import { attachRelations } from './relations';
 
 /** Every incident with its timeline, oldest first. */
@@ -20,30 +19,27 @@ export async function exportIncidents(
 
 /**
  * Keeps type, severity, lines, times and states. The operator's replies are
- * deleted too, since they can name the passenger. Call it in the transaction
- * that deletes the user's row, before that statement.
+ * deleted too, since they can name the passenger. The caller has locked the
+ * user's row and deletes it afterwards.
  */
-export function anonymizeIncidents(
-  context: ServiceContext,
+export async function anonymizeIncidents(
+  { db }: ServiceContext,
   userId: string
 ): Promise<void> {
-  return runInTransaction(context, async ({ db }) => {
-    await lockPassenger(db, userId);
-    const incidents = await db
-      .updateTable('incidents')
-      .set(eb => ({
-        userId: null,
-        description: '',
-        tripId: null,
-        unseenReplyVersion: null,
-        version: eb('version', '+', 1),
-      }))
-      .where('userId', '=', userId)
-      .returning('id')
-      .execute();
-    await db
-      .deleteFrom('incidentReplies')
-      .where('incidentId', '=', matchAny(incidents.map(({ id }) => id)))
-      .execute();
-  });
+  const incidents = await db
+    .updateTable('incidents')
+    .set(eb => ({
+      userId: null,
+      description: '',
+      tripId: null,
+      unseenReplyVersion: null,
+      version: eb('version', '+', 1),
+    }))
+    .where('userId', '=', userId)
+    .returning('id')
+    .execute();
+  await db
+    .deleteFrom('incidentReplies')
+    .where('incidentId', '=', matchAny(incidents.map(({ id }) => id)))
+    .execute();
 }

@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import type { CreateIncidentRequest, Incident, User } from '@vaivem/shared';
+import { lockUser } from '../account/users';
 import { publishChange } from '../changes';
 import {
   getTimestamp,
@@ -10,7 +11,7 @@ import {
 } from '../context';
 import { ConflictError } from '../errors';
 import { getIncident } from './incidents';
-import { enforceReportLimit, lockPassenger } from './limits';
+import { enforceReportLimit } from './limits';
 import { validateReport } from './reportValidation';
 
 async function insertIncident(
@@ -64,7 +65,7 @@ export function createIncident(
 ): Promise<Incident> {
   const id = request.id ?? randomUUID();
   return runInTransaction(context, async transaction => {
-    const passenger = await lockPassenger(transaction.db, userId);
+    const passenger = await lockUser(transaction, userId);
     const storedIncident = await transaction.db
       .selectFrom('incidents')
       .select('id')

@@ -1,16 +1,18 @@
 // The queries behind both the passenger's and the staff's view of incidents.
 
-import { idSchema, instantSchema, type Incident } from '@vaivem/shared';
+import type { Incident } from '@vaivem/shared';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Database, Tables } from '../../database/schema';
 import { NotFoundError } from '../errors';
-import { buildPage, decodeCursor, type Page } from '../pagination';
+import {
+  buildPage,
+  decodeCursor,
+  instantSortKeySchema,
+  type Page,
+} from '../pagination';
 import { attachRelations, type IncidentRow } from './relations';
 
 const PAGE_SIZE = 30;
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /** Who reads or writes. A passenger has access to their own incidents only. */
 export type IncidentActor =
@@ -93,8 +95,8 @@ export async function readIncidentPage<Row extends IncidentRow>(
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
-  if (cursor !== undefined) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+  if (cursor) {
+    const [createdAt, id] = decodeCursor(cursor, instantSortKeySchema);
     query = query.where(eb =>
       eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(createdAt, id))
     );

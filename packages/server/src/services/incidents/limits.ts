@@ -1,32 +1,13 @@
 // Limits on a passenger's reports and replies per rolling hour. They count the
 // stored rows, so a replay or a rejected request is never charged.
 
-import { HOUR_MS, type User } from '@vaivem/shared';
-import type { Database } from '../../database/schema';
+import { HOUR_MS } from '@vaivem/shared';
 import type { Clock } from '../../ports';
 import type { ServiceContext } from '../context';
-import { RateLimitError, UnauthorizedError } from '../errors';
+import { RateLimitError } from '../errors';
 
 const MAX_REPORTS_PER_HOUR = 10;
 const MAX_REPLIES_PER_HOUR = 30;
-
-/**
- * Serializes the passenger's incident writes until the transaction ends. That
- * keeps the limits exact, and no text can be added during account deletion.
- */
-export function lockPassenger(
-  db: Database,
-  userId: string
-): Promise<Pick<User, 'id' | 'language'>> {
-  return db
-    .selectFrom('users')
-    .select(['id', 'language'])
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(
-      () => new UnauthorizedError('The account has been deleted.')
-    );
-}
 
 // A limit of N is reached while the Nth newest row is under an hour old.
 function assertOutsideWindow(
@@ -39,7 +20,7 @@ function assertOutsideWindow(
   if (remainingMs > 0) throw new RateLimitError(remainingMs);
 }
 
-/** Requires `lockPassenger`. */
+/** Requires `lockUser`. */
 export async function enforceReportLimit(
   { db, clock }: ServiceContext,
   userId: string
@@ -55,7 +36,7 @@ export async function enforceReportLimit(
   assertOutsideWindow(clock, oldestCountedReport);
 }
 
-/** Requires `lockPassenger`. */
+/** Requires `lockUser`. */
 export async function enforceReplyLimit(
   { db, clock }: ServiceContext,
   userId: string

@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import type { CreateIncidentReplyRequest, IncidentReply } from '@vaivem/shared';
+import { lockUser } from '../account/users';
 import { publishChange } from '../changes';
 import {
   getTimestamp,
@@ -15,7 +16,7 @@ import {
   selectIncidents,
   type IncidentActor,
 } from './incidentQueries';
-import { enforceReplyLimit, lockPassenger } from './limits';
+import { enforceReplyLimit } from './limits';
 import { selectReplies, type IncidentRow } from './relations';
 import { canTransition, storeStateChange } from './states';
 
@@ -93,7 +94,7 @@ export function createReply(
   return runInTransaction(context, async transaction => {
     const { db, clock } = transaction;
     // The same lock order as account deletion: passenger, then incident.
-    if (actor.role === 'passenger') await lockPassenger(db, actor.userId);
+    if (actor.role === 'passenger') await lockUser(transaction, actor.userId);
     const incident = await lockIncident(db, actor, incidentId);
 
     const identity = { id, incidentId, authorRole: actor.role };

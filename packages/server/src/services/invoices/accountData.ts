@@ -2,8 +2,8 @@
 
 import { invoiceSchema, type Invoice } from '@vaivem/shared';
 import type { ServiceContext } from '../context';
+import { runWithLock } from '../locks';
 import { listPassengerInvoices } from './invoiceQueries';
-import { runWithInvoiceLock } from './invoiceWrites';
 
 export async function exportInvoices(
   context: ServiceContext,
@@ -21,7 +21,7 @@ export function detachInvoices(
   context: ServiceContext,
   userId: string
 ): Promise<void> {
-  return runWithInvoiceLock(context, async ({ db }) => {
+  return runWithLock(context, 'invoices', async ({ db }) => {
     await db
       .updateTable('invoices')
       .set(builder => ({ email: null, version: builder('version', '+', 1) }))

@@ -6,17 +6,14 @@ import { sql } from 'kysely';
 import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/schema';
 import type { ServiceContext } from '../context';
+import { runWithLock } from '../locks';
 import {
   validateImportRows,
   type InvoiceImportRow,
   type ValidatedRow,
 } from './importValidation';
 import { hashTerms, listChangedTerms, type TermField } from './invoiceTerms';
-import {
-  runWithInvoiceLock,
-  updatePaymentStatuses,
-  upsertInvoices,
-} from './invoiceWrites';
+import { updatePaymentStatuses, upsertInvoices } from './invoiceWrites';
 
 export interface InvoiceRowOutcome {
   rowNumber: number;
@@ -140,7 +137,7 @@ export function importInvoices(
   inputRows: readonly InvoiceImportRow[],
   { isDryRun = false }: { isDryRun?: boolean } = {}
 ): Promise<InvoiceImportSummary> {
-  return runWithInvoiceLock(context, async transaction => {
+  return runWithLock(context, 'invoices', async transaction => {
     const validatedRows = await validateImportRows(transaction, inputRows);
     const rows = validatedRows.map(({ row }) => row);
     const historyKeys = await loadHistoryKeys(transaction, rows);

@@ -4,12 +4,9 @@ import type { PaymentStatus, StaffInvoice } from '@vaivem/shared';
 import { sql } from 'kysely';
 import { matchAny } from '../../database/expressions';
 import { publishChange } from '../changes';
-import {
-  getTimestamp,
-  runInTransaction,
-  type ServiceContext,
-} from '../context';
+import { getTimestamp, type ServiceContext } from '../context';
 import { ConflictError } from '../errors';
+import { runWithLock } from '../locks';
 import { parseInput } from '../validation';
 import { createInvoiceInputSchema, type InvoiceInput } from './invoiceInput';
 import {
@@ -17,22 +14,6 @@ import {
   listInvoicesByReference,
 } from './invoiceQueries';
 import { findIdentityConflicts, listChangedTerms } from './invoiceTerms';
-
-/**
- * Runs `work` in a transaction that excludes every other invoice write. Row
- * locks would not do: they cannot cover a reference that does not exist yet.
- */
-export function runWithInvoiceLock<Result>(
-  context: ServiceContext,
-  work: (transaction: ServiceContext) => Promise<Result>
-): Promise<Result> {
-  return runInTransaction(context, async transaction => {
-    await sql`select pg_advisory_xact_lock(hashtext('invoices'))`.execute(
-      transaction.db
-    );
-    return work(transaction);
-  });
-}
 
 /** Inserts new references. Of a known one, it replaces only the terms. */
 export async function upsertInvoices(
@@ -84,7 +65,7 @@ export async function issueInvoice(
 ): Promise<StaffInvoice> {
   const input = parseInput(createInvoiceInputSchema(context), request, 'body');
 
-  return runWithInvoiceLock(context, async transaction => {
+  return runWithLock(context, 'invoices', async transaction => {
     const [stored] = await listInvoicesByReference(transaction, [
       input.reference,
     ]);
@@ -107,7 +88,7 @@ export function setPaymentStatus(
   reference: string,
   status: PaymentStatus
 ): Promise<StaffInvoice> {
-  return runWithInvoiceLock(context, async transaction => {
+  return runWithLock(context, 'invoices', async transaction => {
     await updatePaymentStatuses(transaction, [reference], status);
     return getInvoiceByReference(transaction, reference);
   });

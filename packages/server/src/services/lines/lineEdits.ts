@@ -8,6 +8,7 @@ import {
 } from '@vaivem/shared';
 import { publishChange } from '../changes';
 import type { ServiceContext } from '../context';
+import { runWithLock } from '../locks';
 import {
   archiveTimetable,
   clearDirection,
@@ -25,7 +26,6 @@ import { saveTimetables } from '../timetable/saveTimetables';
 import { resolveStops } from '../timetable/stopResolution';
 import { diffTimetables } from '../timetable/timetableDiff';
 import type { StopPatternInput } from '../timetable/timetableInput';
-import { runWithTimetableLock } from '../timetable/timetableLock';
 import { getLineDetail } from './lines';
 
 type RequestStops = SaveLineRequest['stops'][Direction];
@@ -103,7 +103,7 @@ export function saveLine(
   code: string,
   { stops, ...details }: SaveLineRequest
 ): Promise<LineDetail> {
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     const timetables = await loadTimetablesByCode(transaction, [code]);
     const previous = timetables.get(code) ?? createEmptyTimetable(code);
     const next = { ...previous, ...details, isArchived: false };
@@ -121,7 +121,7 @@ export function archiveLine(
   context: ServiceContext,
   code: string
 ): Promise<void> {
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     const previous = await loadTimetable(transaction, code);
     await saveTimetables(transaction, [
       diffTimetables(previous, archiveTimetable(previous)),

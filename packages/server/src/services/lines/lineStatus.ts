@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { publishChange } from '../changes';
 import type { ServiceContext } from '../context';
 import { InvalidInputError } from '../errors';
+import { runWithLock } from '../locks';
 import { getOperatorDate } from '../operator/operatorTime';
 import { getLastGeneratedDate } from '../timetable/serviceDays';
-import { runWithTimetableLock } from '../timetable/timetableLock';
 import {
   IS_ON_DAY_WITHOUT_SERVICE,
   matchUnstartedTrips,
@@ -32,13 +32,17 @@ async function cancelLineTrips(
       cancelTripsThrough: `Must be from ${today} to ${lastGeneratedDate}, the last date with trips.`,
     });
   }
-  const trips = await context.db
+  const cancellation = context.db
     .updateTable('trips')
-    .set({ cancelledBy: 'line_status', version: sql`version + 1` })
+    .set({ cancelledBy: 'line_status' })
     .where('lineId', '=', lineId)
     .where('serviceDate', '<=', lastDate)
+    .where(matchUnstartedTrips(context.clock));
+  // Otherwise, undoing a day without service would restore these trips.
+  await cancellation.where('cancelledBy', '=', 'timetable').execute();
+  const trips = await cancellation
+    .set({ version: sql`version + 1` })
     .where('cancelledBy', 'is', null)
-    .where(matchUnstartedTrips(context.clock))
     .returning('id')
     .execute();
   return trips.map(trip => trip.id);
@@ -78,7 +82,7 @@ export async function updateLineStatus(
     });
   }
 
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     const { db } = transaction;
     const line = await getLineByCode(transaction, code);
     const keepsNote = statusNote === undefined && status === line.status;

@@ -7,12 +7,12 @@ import { publishChange } from '../changes';
 import type { ServiceContext } from '../context';
 import { InvalidInputError, NotFoundError } from '../errors';
 import { getLineByCode } from '../lines/lines';
+import { runWithLock } from '../locks';
 import { getOperatorDate } from '../operator/operatorTime';
 import {
   IS_ON_DAY_WITHOUT_SERVICE,
   matchUnstartedTrips,
 } from '../trips/tripQueries';
-import { runWithTimetableLock } from './timetableLock';
 import { generateTrips } from './tripGeneration';
 
 interface DayChange extends DayWithoutService {
@@ -65,7 +65,7 @@ export async function addDayWithoutService(
     });
   }
 
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     const { db } = transaction;
     const lineId = await findLineId(transaction, lineCode);
     const insertedRow = await db
@@ -97,7 +97,7 @@ export function removeDayWithoutService(
   context: ServiceContext,
   { date, lineCode }: DayWithoutService
 ): Promise<DayChange> {
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     const { db } = transaction;
     const lineId = await findLineId(transaction, lineCode);
     const scope = lineCode === null ? 'all lines' : `line ${lineCode} alone`;

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { matchAny } from '../../database/expressions';
 import type { ServiceContext } from '../context';
 import { listLines } from '../lines/lines';
+import { runWithLock } from '../locks';
 import { insertMissingRows } from './bulkWrites';
 import { mergeImportedLine } from './importMerge';
 import { summarizeLine, type LineSummary } from './importSummary';
@@ -20,7 +21,6 @@ import {
   type TimetableDiff,
 } from './timetableDiff';
 import type { LineInput } from './timetableInput';
-import { runWithTimetableLock } from './timetableLock';
 import type { TripCounts } from './tripGeneration';
 
 const LARGE_IMPORT_TRIP_COUNT = 5000;
@@ -129,7 +129,7 @@ export function importTimetable(
   lines: readonly LineInput[],
   options: ImportOptions = {}
 ): Promise<ImportSummary> {
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     const { db } = transaction;
     if (options.dryRun) await sql`savepoint dry_run`.execute(db);
     const summary = await applyImport(transaction, lines, options);

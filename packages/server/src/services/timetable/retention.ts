@@ -3,12 +3,12 @@
 
 import { DAY_MS, directionSchema } from '@vaivem/shared';
 import { getTimestamp, type ServiceContext } from '../context';
-import { runWithTimetableLock } from './timetableLock';
+import { runWithLock } from '../locks';
 
 const TRIP_RETENTION_MS = 90 * DAY_MS;
 
 export function deleteExpiredTrips(context: ServiceContext): Promise<void> {
-  return runWithTimetableLock(context, async ({ db, clock }) => {
+  return runWithLock(context, 'timetable', async ({ db, clock }) => {
     const cutoff = getTimestamp(clock, -TRIP_RETENTION_MS);
     await db
       .deleteFrom('trips')

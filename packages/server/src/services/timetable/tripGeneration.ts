@@ -7,9 +7,9 @@ import { sql } from 'kysely';
 import { publishChange } from '../changes';
 import { getTimestamp, type ServiceContext } from '../context';
 import { listLines } from '../lines/lines';
+import { runWithLock } from '../locks';
 import { matchUnstartedTrips } from '../trips/tripQueries';
 import { runWithExpectedTrips } from './expectedTrips';
-import { runWithTimetableLock } from './timetableLock';
 
 export interface ChangeCounts {
   addedCount: number;
@@ -127,7 +127,8 @@ async function updateSingleTrips(
 
 /**
  * Cancels the trips that the timetable no longer has, and archives those of
- * them that have not reached the board.
+ * them that have not reached the board. A removed trip that staff have restored
+ * keeps running, unless its line is archived.
  */
 async function removeObsoleteTrips(
   { db, clock }: ServiceContext,
@@ -142,7 +143,8 @@ async function removeObsoleteTrips(
         then ${getTimestamp(clock)}::timestamptz end
     from lines
     where lines.id = line_id and line_id = any(${lineIds})
-      and not is_removed and ${matchUnstartedTrips(clock)}
+      and (not is_removed or (lines.archived_at is not null and cancelled_by is null))
+      and ${matchUnstartedTrips(clock)}
       and (schedule_id is not null or ${DEFAULT_PATTERN_ID} is null)
       and not exists (
         select from expected_trips as expected where ${IS_SAME_TRIP}
@@ -214,7 +216,7 @@ export function generateTrips(
   context: ServiceContext,
   lineIds?: readonly string[]
 ): Promise<TripCounts> {
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     // Compiling these statements takes longer than running them.
     await sql`set local jit = off`.execute(transaction.db);
     const ids = lineIds ?? (await listLines(transaction)).map(line => line.id);

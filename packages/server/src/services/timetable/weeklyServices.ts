@@ -10,6 +10,7 @@ import {
 import { Duration } from 'luxon';
 import type { ServiceContext } from '../context';
 import { InvalidInputError } from '../errors';
+import { runWithLock } from '../locks';
 import { groupBy, matchRecords, type KeySelector } from './collections';
 import {
   createCalendar,
@@ -20,7 +21,6 @@ import {
 import { loadTimetable } from './loadTimetables';
 import { saveTimetables } from './saveTimetables';
 import { diffTimetables } from './timetableDiff';
-import { runWithTimetableLock } from './timetableLock';
 
 type Departure = Pick<Schedule, 'departureSeconds' | 'calendar'>;
 
@@ -103,7 +103,7 @@ export function saveWeeklyServices(
   code: string,
   services: WeeklyService[]
 ): Promise<WeeklyService[]> {
-  return runWithTimetableLock(context, async transaction => {
+  return runWithLock(context, 'timetable', async transaction => {
     const previous = await loadTimetable(transaction, code);
     const next = {
       ...previous,

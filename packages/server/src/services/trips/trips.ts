@@ -1,8 +1,6 @@
 // Reads single trips, a line's upcoming trips and a line's trips of one day.
 
 import {
-  idSchema,
-  instantSchema,
   MAX_DELAY_MINUTES,
   MAX_OFFSET_MINUTES,
   MINUTE_MS,
@@ -16,20 +14,17 @@ import {
 } from '@vaivem/shared';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
-import { z } from 'zod';
 import { matchAny } from '../../database/expressions';
 import { getTimestamp, type ServiceContext } from '../context';
 import { NotFoundError } from '../errors';
 import { getLine, getLineByCode } from '../lines/lines';
 import { listPatternStops, loadStopPatterns } from '../lines/stops';
 import { getOperatorDate } from '../operator/operatorTime';
-import { buildPage, decodeCursor } from '../pagination';
+import { buildPage, decodeCursor, instantSortKeySchema } from '../pagination';
 import { fetchTrips, selectAllTrips, selectTrips } from './tripQueries';
 
 const PAGE_SIZE = 200;
 const MAX_TRIP_SPAN_MS = (MAX_DELAY_MINUTES + MAX_OFFSET_MINUTES) * MINUTE_MS;
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /** An archived trip stays readable, as cancelled, for an app that cached it. */
 export async function getTrip(
@@ -87,9 +82,9 @@ export async function listUpcomingTrips(
     .orderBy('trips.id')
     .limit(PAGE_SIZE + 1);
   if (cursor) {
-    const [departure, id] = decodeCursor(cursor, sortKeySchema);
+    const [departure, id] = decodeCursor(cursor, instantSortKeySchema);
     query = query.where(
-      sql<boolean>`(scheduled_departure, trips.id) > (${new Date(departure)}, ${id})`
+      sql<boolean>`(scheduled_departure, trips.id) > (${departure}, ${id})`
     );
   }
 

@@ -320,6 +320,24 @@ describe('PATCH /staff/lines/:code', () => {
     ]);
   });
 
+  test('undoing a day without service restores no trip that a suspension cancelled', async ({
+    server,
+  }) => {
+    const line = await createTestLine(server);
+    await saveServices(server, line.code, { departures: ['08:00'] });
+    await createTestTrip(server, line, { departsInMinutes: 60 });
+    await server.staff.put(`/staff/days-without-service/${FRIDAY}`);
+    await setLineStatus(server, line, {
+      status: 'suspended',
+      cancelTripsThrough: FRIDAY,
+    });
+    await server.staff.delete(`/staff/days-without-service/${FRIDAY}`);
+    expect(summarizeTrips(await listBoardTrips(server))).toEqual([
+      '07:00 cancelled',
+      '08:00 cancelled',
+    ]);
+  });
+
   test.for([
     { status: 'suspended', cancelTripsThrough: '2027-03-04' },
     { status: 'suspended', cancelTripsThrough: '2027-03-20' },
@@ -353,6 +371,18 @@ describe('DELETE /staff/lines/:code', () => {
     await server.staff.delete(`/staff/lines/${line.code}`);
     expect(summarizeTrips(await listBoardTrips(server))).toEqual([
       '07:00 cancelled',
+      '08:00 cancelled',
+    ]);
+  });
+
+  test('cancels a removed trip that staff had restored', async ({ server }) => {
+    const line = await createTestLine(server);
+    await saveServices(server, line.code, { departures: ['08:00'] });
+    await saveServices(server, line.code);
+    const [removedTrip] = await listBoardTrips(server);
+    await editTrip(server, removedTrip, { status: 'scheduled' });
+    await server.staff.delete(`/staff/lines/${line.code}`);
+    expect(summarizeTrips(await listBoardTrips(server))).toEqual([
       '08:00 cancelled',
     ]);
   });

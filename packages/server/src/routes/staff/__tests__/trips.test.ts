@@ -121,6 +121,20 @@ describe('PATCH /staff/trips/:id', () => {
     }
   );
 
+  test('a delay can move the estimate past the last accepted year', async ({
+    server,
+    line,
+  }) => {
+    const { body: trip } = await server.staff.post('/staff/trips').send({
+      lineId: line.id,
+      direction: 'outbound',
+      scheduledDeparture: '2999-12-31T23:59:00Z',
+    });
+    expect(await editTrip(server, trip, { delayMinutes: 1 })).toMatchObject({
+      estimatedDeparture: '3000-01-01T00:00:00.000Z',
+    });
+  });
+
   test('clearing the delay shows the progress again', async ({
     server,
     trip,
