@@ -1,9 +1,9 @@
 // Compares the trips stored for one service date with the expected ones.
 
 import { MINUTE_MS } from '@vaivem/shared';
+import { groupBy } from '../../packages/server/src/services/collections';
 import type { ServiceContext } from '../../packages/server/src/services/context';
 import type { FeedReport } from '../../packages/server/src/services/imports/importTimetableFiles';
-import { groupBy } from '../../packages/server/src/services/timetable/collections';
 import type { ExpectedFeed, ExpectedTrip } from './expectedTrips';
 
 type StoredTrip = Omit<ExpectedTrip, 'tripId'>;

@@ -31,13 +31,14 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
-/** Another instance on `server`'s database. It stops when the test ends. */
+/** Shares `server`'s database and clock. It stops when the test ends. */
 export async function startSecondInstance(
   server: TestServer,
   environment = {}
 ) {
   const instance = await startTestServer({
     environment: { DATABASE_URL: server.databaseUrl, ...environment },
+    clock: server.clock,
   });
   onTestFinished(() => instance.stop());
   return instance;

@@ -1,5 +1,6 @@
 // The contract between the app and the server: schemas and pure rules.
 
+export * from './rules/announcements';
 export * from './rules/board';
 export * from './rules/countdown';
 export * from './rules/invoices';

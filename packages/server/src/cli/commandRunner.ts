@@ -1,7 +1,6 @@
 // What a command's action uses: the database, the audit trail and the output.
 
 import { userInfo } from 'node:os';
-import { DateTime } from 'luxon';
 import type pg from 'pg';
 import type { BaseSettings } from '../config/settings';
 import { createDatabase, createPool } from '../database/connection';
@@ -75,14 +74,6 @@ export class CommandRunner {
   printDiagnostic(text: string): void {
     this.dependencies.terminal.stderr.write(
       `${escapeControlCharacters(text)}\n`
-    );
-  }
-
-  /** Formats an ISO 8601 instant in the operator's zone. */
-  formatInstant(instant: string, format: string = 'yyyy-MM-dd HH:mm'): string {
-    const { operator } = this.context ?? this.dependencies.readSettings();
-    return DateTime.fromISO(instant, { zone: operator.timeZone }).toFormat(
-      format
     );
   }
 

@@ -3,7 +3,7 @@
 import { idSchema } from '@vaivem/shared';
 import { z } from 'zod';
 import {
-  DATA_EXPORT_JOB_NAME,
+  SEND_DATA_EXPORT_JOB,
   sendDataExport,
 } from '../services/account/dataExport';
 import type { Job } from './job';
@@ -12,7 +12,7 @@ const payloadSchema = z.object({ userId: idSchema });
 
 export const accountJobs: Job[] = [
   {
-    name: DATA_EXPORT_JOB_NAME,
+    name: SEND_DATA_EXPORT_JOB,
     run: (context, payload) =>
       sendDataExport(context, payloadSchema.parse(payload).userId),
   },

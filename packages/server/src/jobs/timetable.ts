@@ -6,11 +6,11 @@ import { deleteExpiredTrips } from '../services/timetable/retention';
 import { generateTrips } from '../services/timetable/tripGeneration';
 import type { Job } from './job';
 
-const GENERATION_JOB_NAME = 'generate_trips';
+const GENERATE_TRIPS_JOB = 'generate_trips';
 
 export const timetableJobs: Job[] = [
   {
-    name: GENERATION_JOB_NAME,
+    name: GENERATE_TRIPS_JOB,
     // Hourly, because the operator's midnight can fall in any UTC hour.
     schedule: '5 * * * *',
     async run(context) {
@@ -27,6 +27,6 @@ export const timetableJobs: Job[] = [
 /** Catches up on the runs that were missed while no instance was running. */
 export function enqueueTripGeneration({ db }: ServiceContext): Promise<void> {
   return enqueueJobs(db, [
-    { name: GENERATION_JOB_NAME, key: GENERATION_JOB_NAME, payload: {} },
+    { name: GENERATE_TRIPS_JOB, key: GENERATE_TRIPS_JOB, payload: {} },
   ]);
 }

@@ -23,7 +23,6 @@ import {
 } from '../services/announcements/readMarks';
 import { savePushToken } from '../services/push/pushTokens';
 import { definePassengerRoute, type Route } from './defineRoute';
-import { digestRoutes } from './digest';
 
 export const announcementRoutes: Route[] = [
   definePassengerRoute({
@@ -93,5 +92,4 @@ export const announcementRoutes: Route[] = [
     handle: ({ context, session, body }) =>
       savePushToken(context, session, body),
   }),
-  ...digestRoutes,
 ];

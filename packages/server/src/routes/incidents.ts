@@ -58,11 +58,7 @@ export const incidentRoutes: Route[] = [
     params: idParamsSchema,
     response: incidentReplyListSchema,
     handle: async ({ context, session, params }) => ({
-      items: await listReplies(
-        context,
-        getPassengerActor(session.userId),
-        params.id
-      ),
+      items: await listReplies(context, session.userId, params.id),
     }),
   }),
   definePassengerRoute({

@@ -12,7 +12,9 @@ import { pageRoutes } from './pages';
 import { staffAnnouncementRoutes } from './staff/announcements';
 import { staffIncidentRoutes } from './staff/incidents';
 import { staffInvoiceRoutes } from './staff/invoices';
-import { staffTimetableRoutes } from './staff/timetable';
+import { staffLineRoutes } from './staff/lines';
+import { staffServiceRoutes } from './staff/services';
+import { staffTripRoutes } from './staff/trips';
 import { systemRoutes } from './system';
 import { timetableRoutes } from './timetable';
 
@@ -26,7 +28,9 @@ const resourceRoutes: Route[] = [
   ...announcementRoutes,
   ...invoiceRoutes,
   ...pageRoutes,
-  ...staffTimetableRoutes,
+  ...staffLineRoutes,
+  ...staffServiceRoutes,
+  ...staffTripRoutes,
   ...staffIncidentRoutes,
   ...staffAnnouncementRoutes,
   ...staffInvoiceRoutes,

@@ -1,9 +1,16 @@
-// The public web pages that the app stores ask for.
+// The public web pages: privacy, account deletion and unsubscribing.
 
 import { emailSchema, languageSchema, type Language } from '@vaivem/shared';
 import type { Response } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../services/context';
+import {
+  findSubscriber,
+  UNSUBSCRIBE_PATH,
+  unsubscribeFromDigest,
+  type Subscriber,
+} from '../services/digest/unsubscribe';
+import { renderUnsubscribePage } from '../services/digest/unsubscribePage';
 import {
   submitCodeForm,
   submitEmailForm,
@@ -22,6 +29,12 @@ const PAGE_CONTRACT = {
   responseMediaType: 'text/html',
 };
 
+const UNSUBSCRIBE_PAGE_CONTRACT = {
+  ...PAGE_CONTRACT,
+  path: `${UNSUBSCRIBE_PATH}/:token`,
+  params: z.object({ token: z.string() }),
+};
+
 const STATUS_BY_ERROR: Record<DeletionError, number> = {
   invalidEmail: 400,
   invalidCode: 400,
@@ -36,7 +49,7 @@ interface PageInput {
 }
 
 /** The `language` parameter, else the browser's preference. */
-export function selectLanguage({ query, httpResponse }: PageInput): Language {
+function selectLanguage({ query, httpResponse }: PageInput): Language {
   if (query.language) return query.language;
   return httpResponse.req.acceptsLanguages('en', 'pt') === 'pt'
     ? 'pt-BR'
@@ -53,6 +66,18 @@ function respondWithDeletionPage(
   return renderDeletionPage(
     state,
     selectLanguage(input),
+    input.context.operator.name
+  );
+}
+
+function respondWithUnsubscribePage(
+  input: PageInput,
+  subscriber: Subscriber | undefined
+): string {
+  if (!subscriber) input.httpResponse.status(404);
+  return renderUnsubscribePage(
+    subscriber,
+    subscriber?.language ?? selectLanguage(input),
     input.context.operator.name
   );
 }
@@ -99,6 +124,27 @@ export const pageRoutes: Route[] = [
       const { context, body, ipAddress } = input;
       const state = await submitCodeForm(context, body, ipAddress);
       return respondWithDeletionPage(input, state);
+    },
+  }),
+  // GET changes nothing, because mail scanners follow links.
+  definePublicRoute({
+    ...UNSUBSCRIBE_PAGE_CONTRACT,
+    method: 'get',
+    summary: "Get the e-mail summary's unsubscribe page",
+    async handle(input) {
+      const { context, params } = input;
+      const subscriber = await findSubscriber(context, params.token);
+      return respondWithUnsubscribePage(input, subscriber);
+    },
+  }),
+  definePublicRoute({
+    ...UNSUBSCRIBE_PAGE_CONTRACT,
+    method: 'post',
+    summary: 'Unsubscribe from the e-mail summary (RFC 8058 one-click)',
+    async handle(input) {
+      const { context, params } = input;
+      const subscriber = await unsubscribeFromDigest(context, params.token);
+      return respondWithUnsubscribePage(input, subscriber);
     },
   }),
 ];

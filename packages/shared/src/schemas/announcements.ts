@@ -104,21 +104,3 @@ export type AnnouncementReadState = z.infer<typeof announcementReadStateSchema>;
 export const markAllReadRequestSchema = announcementReadStateSchema.pick({
   readThroughSequence: true,
 });
-
-export function isAnnouncementRead(
-  { sequence }: Pick<Announcement, 'sequence'>,
-  readState: AnnouncementReadState
-): boolean {
-  return (
-    sequence <= readState.readThroughSequence ||
-    readState.readSequences.includes(sequence)
-  );
-}
-
-export function countUnreadAnnouncements({
-  latestSequence,
-  readThroughSequence,
-  readSequences,
-}: AnnouncementReadState): number {
-  return latestSequence - readThroughSequence - readSequences.length;
-}

@@ -20,17 +20,24 @@ import { tripSchema, tripStatusSchema } from './trips';
 export const MAX_STOPS_PER_TRIP = 500;
 export const MAX_OFFSET_MINUTES = 24 * 60;
 export const MAX_DELAY_MINUTES = 24 * 60;
+export const MAX_CODE_LENGTH = 80;
+/** For a line's name and destination, and a stop's name and street. */
+export const MAX_NAME_LENGTH = 200;
+export const MAX_DISTRICT_LENGTH = 100;
 const MAX_DEPARTURES_PER_LINE = 5000;
 
-export const lineCodeSchema = createSingleLineSchema({ max: 80 });
+export const lineCodeSchema = createSingleLineSchema({ max: MAX_CODE_LENGTH });
 export const lineCodeParamsSchema = z.object({ code: lineCodeSchema });
 
 const stopInputSchema = z.object({
   /** Keeps a stop's identity when both its name and its position change. */
   id: idSchema.optional(),
-  name: createSingleLineSchema({ max: 200 }),
-  street: createSingleLineSchema({ min: 0, max: 200 }),
-  district: createSingleLineSchema({ min: 0, max: 100 }).nullish(),
+  name: createSingleLineSchema({ max: MAX_NAME_LENGTH }),
+  street: createSingleLineSchema({ min: 0, max: MAX_NAME_LENGTH }),
+  district: createSingleLineSchema({
+    min: 0,
+    max: MAX_DISTRICT_LENGTH,
+  }).nullish(),
   lat: z.number().min(-90).max(90).nullish(),
   lng: z.number().min(-180).max(180).nullish(),
   offsetMinutes: z.int().min(0).max(MAX_OFFSET_MINUTES),
@@ -52,8 +59,8 @@ const stopInputListSchema = z
   });
 
 export const saveLineRequestSchema = z.object({
-  name: createSingleLineSchema({ max: 200 }),
-  destination: createSingleLineSchema({ max: 200 }),
+  name: createSingleLineSchema({ max: MAX_NAME_LENGTH }),
+  destination: createSingleLineSchema({ max: MAX_NAME_LENGTH }),
   itinerarySummary: createSingleLineSchema({ min: 0, max: 500 }),
   stops: z.object({
     outbound: stopInputListSchema,

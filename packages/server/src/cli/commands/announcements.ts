@@ -15,6 +15,7 @@ import {
 import { getLineByCode } from '../../services/lines/lines';
 import { parseInput } from '../../services/validation';
 import type { CommandRunner } from '../commandRunner';
+import { formatInstant } from '../formats';
 import { formatExamples, formatTable } from '../terminal';
 
 const limitSchema = z.coerce.number().int().min(1).max(1000);
@@ -107,7 +108,7 @@ function addListCommand(group: Command, runner: CommandRunner): void {
           : formatTable(
               ['Published', 'Category', 'Lines', 'Title'],
               announcements.map(announcement => [
-                runner.formatInstant(announcement.publishedAt),
+                formatInstant(context, announcement.publishedAt),
                 announcement.category,
                 formatLines(announcement),
                 announcement.title,

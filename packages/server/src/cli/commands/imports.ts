@@ -1,6 +1,6 @@
 // `ops import`: timetables from GTFS feeds or sheets, and invoices from sheets.
 
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Command } from 'commander';
 import type { ServiceContext } from '../../services/context';
 import { readImportFile } from '../../services/imports/files/importFile';
@@ -61,7 +61,7 @@ function createImportAction<Report>(
       return;
     }
     // The audit trail gets a digest, since a file name can name a passenger.
-    const sha256 = createHash('sha256').update(bytes).digest('hex');
+    const sha256 = hash('sha256', bytes);
     const report = await runner.runWrite(
       `import ${command.name()}`,
       { sha256, ...flags },

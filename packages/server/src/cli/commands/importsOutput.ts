@@ -2,6 +2,7 @@
 // stay in view below a long list.
 
 import { formatAmount } from '@vaivem/shared';
+import { groupBy } from '../../services/collections';
 import type { TripNote } from '../../services/imports/gtfs/trips';
 import type {
   InvoiceOutcome,
@@ -11,7 +12,6 @@ import type {
   FeedReport,
   TimetableReport,
 } from '../../services/imports/importTimetableFiles';
-import { groupBy } from '../../services/timetable/collections';
 import type { LineSummary } from '../../services/timetable/importSummary';
 import { formatTable } from '../terminal';
 

@@ -1,16 +1,12 @@
 // Formats incidents for the terminal.
 
 import type { IncidentTimelineEntry, StaffIncident } from '@vaivem/shared';
+import type { ServiceContext } from '../../services/context';
 import type { Page } from '../../services/pagination';
-import type { CommandRunner } from '../commandRunner';
+import { appendNextPageHint, formatInstant, formatShortId } from '../formats';
 import { formatTable } from '../terminal';
 
-const SHORT_ID_LENGTH = 8;
 const EXCERPT_LENGTH = 36;
-
-export function formatShortId(id: string): string {
-  return id.slice(0, SHORT_ID_LENGTH);
-}
 
 function formatExcerpt(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, ' '));
@@ -30,7 +26,7 @@ function quoteText(text: string): string {
 }
 
 export function formatIncidentPage(
-  runner: CommandRunner,
+  context: ServiceContext,
   { items, nextCursor }: Page<StaffIncident>
 ): string {
   if (items.length === 0) return 'No incidents match.';
@@ -38,7 +34,7 @@ export function formatIncidentPage(
     ['Id', 'Reported', 'State', 'Severity', 'Type', 'Lines', 'Description'],
     items.map(incident => [
       formatShortId(incident.id),
-      runner.formatInstant(incident.createdAt),
+      formatInstant(context, incident.createdAt),
       formatState(incident),
       incident.severity,
       incident.type,
@@ -46,21 +42,21 @@ export function formatIncidentPage(
       formatExcerpt(incident.description),
     ])
   );
-  return nextCursor ? `${table}\nNext page: --cursor ${nextCursor}` : table;
+  return appendNextPageHint(table, nextCursor);
 }
 
 function formatTimelineEntry(
-  runner: CommandRunner,
+  context: ServiceContext,
   entry: IncidentTimelineEntry
 ): string {
-  const prefix = `${runner.formatInstant(entry.createdAt)}  ${entry.authorRole}`;
+  const prefix = `${formatInstant(context, entry.createdAt)}  ${entry.authorRole}`;
   return entry.kind === 'reply'
     ? `${prefix} replied\n${quoteText(entry.body)}`
     : `${prefix} set ${entry.state}`;
 }
 
 export function formatIncidentDetail(
-  runner: CommandRunner,
+  context: ServiceContext,
   incident: StaffIncident
 ): string {
   const { passenger, trip } = incident;
@@ -70,7 +66,7 @@ export function formatIncidentDetail(
         .join(', ')
     : 'deleted account';
   const tripText = trip
-    ? `${runner.formatInstant(trip.scheduledDeparture)} ${trip.direction}`
+    ? `${formatInstant(context, trip.scheduledDeparture)} ${trip.direction}`
     : 'not given';
   return [
     `Incident   ${incident.id}`,
@@ -78,11 +74,11 @@ export function formatIncidentDetail(
     `Type       ${incident.type}, ${incident.severity} severity`,
     `Lines      ${incident.lineCodes.join(', ')}`,
     `Trip       ${tripText}`,
-    `Occurred   ${runner.formatInstant(incident.occurredAt)}`,
+    `Occurred   ${formatInstant(context, incident.occurredAt)}`,
     `Passenger  ${passengerText}`,
     '',
     quoteText(incident.description),
     '',
-    ...incident.timeline.map(entry => formatTimelineEntry(runner, entry)),
+    ...incident.timeline.map(entry => formatTimelineEntry(context, entry)),
   ].join('\n');
 }

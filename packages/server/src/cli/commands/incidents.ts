@@ -19,12 +19,9 @@ import { setIncidentState } from '../../services/incidents/states';
 import { getLineByCode } from '../../services/lines/lines';
 import { parseInput } from '../../services/validation';
 import type { CommandRunner } from '../commandRunner';
+import { formatShortId } from '../formats';
 import { formatExamples } from '../terminal';
-import {
-  formatIncidentDetail,
-  formatIncidentPage,
-  formatShortId,
-} from './incidentText';
+import { formatIncidentDetail, formatIncidentPage } from './incidentText';
 
 const idPrefixSchema = z
   .string()
@@ -53,7 +50,7 @@ async function printIncidents(
     'options'
   );
   runner.printResult(await listStaffIncidents(context, query), page =>
-    formatIncidentPage(runner, page)
+    formatIncidentPage(context, page)
   );
 }
 
@@ -114,9 +111,9 @@ export function addIncidentCommands(
     .addHelpText('after', formatExamples('incident show 3f9c21ab'))
     .action(async (idArgument: string) => {
       const id = await resolveIdArgument(runner, idArgument);
-      runner.printResult(
-        await getStaffIncident(await runner.getContext(), id),
-        incident => formatIncidentDetail(runner, incident)
+      const context = await runner.getContext();
+      runner.printResult(await getStaffIncident(context, id), incident =>
+        formatIncidentDetail(context, incident)
       );
     });
 

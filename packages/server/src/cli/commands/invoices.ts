@@ -13,6 +13,7 @@ import { setPaymentStatus } from '../../services/invoices/invoiceWrites';
 import type { Page } from '../../services/pagination';
 import { parseInput } from '../../services/validation';
 import type { CommandRunner } from '../commandRunner';
+import { appendNextPageHint } from '../formats';
 import { formatExamples, formatTable } from '../terminal';
 
 function describePassenger({ email, userId }: StaffInvoice): string {
@@ -36,10 +37,7 @@ function formatInvoiceTable(invoices: StaffInvoice[]): string {
 
 function formatInvoicePage({ items, nextCursor }: Page<StaffInvoice>): string {
   if (items.length === 0) return 'No invoices match.';
-  const table = formatInvoiceTable(items);
-  return nextCursor
-    ? `${table}\nFor the next page, add --cursor ${nextCursor}`
-    : table;
+  return appendNextPageHint(formatInvoiceTable(items), nextCursor);
 }
 
 export function addInvoiceCommands(

@@ -9,6 +9,7 @@ import {
 } from '../../services/staff/staffKeys';
 import { parseInput } from '../../services/validation';
 import type { CommandRunner } from '../commandRunner';
+import { formatInstant } from '../formats';
 import { formatExamples, formatTable } from '../terminal';
 
 const keyNameSchema = createSingleLineSchema({ max: 80 });
@@ -35,13 +36,14 @@ export function addKeyCommands(program: Command, runner: CommandRunner): void {
     .description('list active and revoked keys')
     .addHelpText('after', formatExamples('key list'))
     .action(async () => {
-      runner.printResult(await listStaffKeys(await runner.getContext()), keys =>
+      const context = await runner.getContext();
+      runner.printResult(await listStaffKeys(context), keys =>
         formatTable(
           ['Name', 'Created', 'Revoked'],
           keys.map(key => [
             key.name,
-            runner.formatInstant(key.createdAt),
-            key.revokedAt ? runner.formatInstant(key.revokedAt) : '',
+            formatInstant(context, key.createdAt),
+            key.revokedAt ? formatInstant(context, key.revokedAt) : '',
           ])
         )
       );

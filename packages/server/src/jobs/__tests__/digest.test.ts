@@ -1,15 +1,11 @@
 import { DateTime } from 'luxon';
-import { beforeEach, describe, expect, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect } from 'vitest';
 import {
   countActiveJobs,
   publishTestAnnouncement,
 } from '../../../test/announcementFixtures';
-import { test as baseTest } from '../../../test/fixtures';
-import {
-  startTestServer,
-  type TestPassenger,
-  type TestServer,
-} from '../../../test/testServer';
+import { startSecondInstance, test as baseTest } from '../../../test/fixtures';
+import type { TestPassenger, TestServer } from '../../../test/testServer';
 import { createTestLine } from '../../../test/timetableFixtures';
 import { enqueueDigests } from '../../services/digest/digests';
 
@@ -67,14 +63,9 @@ describe('sending', () => {
   });
 
   test('two instances send one mail', async ({ server, subscriber }) => {
-    const otherInstance = await startTestServer({
-      environment: {
-        DATABASE_URL: server.databaseUrl,
-        SMTP_URL: server.context.settings.smtpUrl,
-      },
-      clock: server.clock,
+    const otherInstance = await startSecondInstance(server, {
+      SMTP_URL: server.context.settings.smtpUrl,
     });
-    onTestFinished(() => otherInstance.stop());
     await publishTestAnnouncement(server);
     await Promise.all([runDigestJob(server), runDigestJob(otherInstance)]);
     expect(server.listMails(subscriber.email)).toHaveLength(1);

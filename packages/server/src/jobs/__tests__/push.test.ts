@@ -118,11 +118,11 @@ describe('audience', () => {
       await createTestLine(server),
       await createTestLine(server),
     ];
-    const [rider, otherRider] = [await createDevice(), await createDevice()];
-    await rider.api.put(`/favorites/${line.id}`);
-    await otherRider.api.put(`/favorites/${otherLine.id}`);
+    const [device, otherDevice] = [await createDevice(), await createDevice()];
+    await device.api.put(`/favorites/${line.id}`);
+    await otherDevice.api.put(`/favorites/${otherLine.id}`);
     await deliverAnnouncement({ lineIds: [line.id] });
-    expect(listSentTokens()).toEqual([rider.pushToken]);
+    expect(listSentTokens()).toEqual([device.pushToken]);
   });
 
   test("a line's announcement reaches a passenger without lines", async () => {

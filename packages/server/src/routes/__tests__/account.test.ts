@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, UNAUTHORIZED_CLOSE_CODE } from '@vaivem/shared';
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect } from 'vitest';
 import { createPassengerWithRecords } from '../../../test/accountFixtures';
-import { test } from '../../../test/fixtures';
-import { startTestServer } from '../../../test/testServer';
+import { startSecondInstance, test } from '../../../test/fixtures';
 import { openAuthenticatedSocket } from '../../../test/testSocket';
 import { createTestLine } from '../../../test/timetableFixtures';
 
@@ -185,10 +184,7 @@ describe('sessions', () => {
     server,
     passenger,
   }) => {
-    const otherServer = await startTestServer({
-      environment: { DATABASE_URL: server.databaseUrl },
-    });
-    onTestFinished(() => otherServer.stop());
+    const otherServer = await startSecondInstance(server);
     const tablet = await otherServer.createPassenger({
       email: passenger.email,
     });

@@ -21,7 +21,7 @@ import type { RateLimit } from '../rateLimiter';
 import { getPreferences } from './preferences';
 import { getUser } from './users';
 
-export const DATA_EXPORT_JOB_NAME = 'send_data_export';
+export const SEND_DATA_EXPORT_JOB = 'send_data_export';
 
 const EXPORTS_PER_USER: RateLimit = {
   name: 'data_exports_per_user',
@@ -49,9 +49,9 @@ export async function requestDataExport(
   await rateLimiter.consume(EXPORTS_PER_USER, userId);
   await enqueueJobs(db, [
     {
-      name: DATA_EXPORT_JOB_NAME,
+      name: SEND_DATA_EXPORT_JOB,
       payload: { userId },
-      key: getUserJobKey(userId, DATA_EXPORT_JOB_NAME),
+      key: getUserJobKey(userId, SEND_DATA_EXPORT_JOB),
     },
   ]);
 }

@@ -8,7 +8,7 @@ import {
   runInTransaction,
   type ServiceContext,
 } from '../context';
-import { NotFoundError } from '../errors';
+import { getLine } from '../lines/lines';
 
 /** A star on an archived line is hidden, and returns with the line. */
 export function listFavorites(
@@ -30,15 +30,9 @@ export function addFavorite(
   userId: string,
   lineId: string
 ): Promise<FavoriteLine> {
-  return runInTransaction(context, async ({ db, clock }) => {
-    await db
-      .selectFrom('lines')
-      .select('id')
-      .where('id', '=', lineId)
-      .where('archivedAt', 'is', null)
-      .executeTakeFirstOrThrow(
-        () => new NotFoundError(`No line has the id ${lineId}.`)
-      );
+  return runInTransaction(context, async transaction => {
+    const { db, clock } = transaction;
+    await getLine(transaction, lineId);
     await publishChange(db, { kind: 'account', userId, resource: 'favorites' });
     return db
       .insertInto('favoriteLines')

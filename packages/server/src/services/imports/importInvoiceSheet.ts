@@ -4,6 +4,7 @@
 
 import type { PaymentStatus } from '@vaivem/shared';
 import { matchAny } from '../../database/expressions';
+import { groupBy } from '../collections';
 import type { ServiceContext } from '../context';
 import {
   importInvoices,
@@ -14,7 +15,6 @@ import {
   InvoiceImportError,
   type InvoiceImportRow,
 } from '../invoices/importValidation';
-import { groupBy } from '../timetable/collections';
 import type { SheetLayout } from './sheets/columns';
 import { parseDueDate, parseMonth } from './sheets/dateCells';
 import { parseAmountCents } from './sheets/numberCells';
@@ -35,7 +35,7 @@ import {
 /** What happened to a row, with the values that were read from it. */
 export type InvoiceOutcome = Omit<
   InvoiceRowOutcome & InvoiceImportRow,
-  'rowNumber' | 'location'
+  'rowIndex' | 'location'
 >;
 
 export interface InvoiceSheetReport extends Omit<
@@ -46,7 +46,7 @@ export interface InvoiceSheetReport extends Omit<
   warnings: string[];
 }
 
-type InvoiceColumn = Exclude<keyof InvoiceImportRow, 'rowNumber' | 'location'>;
+type InvoiceColumn = Exclude<keyof InvoiceImportRow, 'rowIndex' | 'location'>;
 
 const INVOICE_LAYOUT: SheetLayout<InvoiceColumn> = {
   headerNames: {
@@ -90,7 +90,7 @@ function parseInvoiceRow(
 ): InvoiceImportRow {
   const month = problems.parseCell(row, 'month', parseMonth);
   return {
-    rowNumber: row.index,
+    rowIndex: row.index,
     location: row.location,
     reference: problems.parseCell(row, 'reference', parseCode) ?? '',
     email: getCell(row, 'email').toLowerCase(),
@@ -125,13 +125,13 @@ async function findLostZeros(
     .execute();
   const storedByKey = groupBy(storedInvoices, getBillingKey);
   return invoices.flatMap(invoice => {
-    const { rowNumber, reference } = invoice;
+    const { rowIndex, reference } = invoice;
     const matches = storedByKey.get(getBillingKey(invoice));
     if (!matches || matches.some(match => match.reference === reference)) {
       return [];
     }
     return {
-      rowNumber,
+      rowIndex,
       field: 'reference',
       message: describeLostZeros(reference, matches[0].reference),
     };
@@ -143,9 +143,9 @@ function addRowValues(
   invoices: InvoiceImportRow[]
 ): InvoiceOutcome[] {
   return outcomes.flatMap(outcome => {
-    const invoice = invoices[outcome.rowNumber];
+    const invoice = invoices[outcome.rowIndex];
     if (!invoice) return [];
-    const { rowNumber, location, ...fields } = { ...invoice, ...outcome };
+    const { rowIndex, location, ...fields } = { ...invoice, ...outcome };
     return fields;
   });
 }
@@ -159,8 +159,8 @@ export async function importInvoiceSheet(
   const invoices = rows.map(row => parseInvoiceRow(row, problems));
 
   function addProblems(invoiceProblems: InvoiceImportError['problems']): void {
-    for (const { rowNumber, field, message } of invoiceProblems) {
-      const row = rows[rowNumber];
+    for (const { rowIndex, field, message } of invoiceProblems) {
+      const row = rows[rowIndex];
       if (row) problems.addProblem(row, field, message);
     }
   }
@@ -168,7 +168,7 @@ export async function importInvoiceSheet(
   addProblems(await findLostZeros(context, invoices));
   try {
     const summary = await importInvoices(context, invoices, {
-      isDryRun: dryRun || problems.hasProblems(),
+      dryRun: dryRun || problems.hasProblems(),
     });
     problems.assertNoProblems();
     return {

@@ -1,11 +1,7 @@
 // Text rules for the lines and stops that an import creates.
 
-import { normalizeText } from '@vaivem/shared';
-import { groupBy } from '../timetable/collections';
-
-export const MAX_CODE_LENGTH = 80;
-export const MAX_NAME_LENGTH = 200;
-export const MAX_DISTRICT_LENGTH = 100;
+import { MAX_DISTRICT_LENGTH, normalizeText } from '@vaivem/shared';
+import { groupBy } from '../collections';
 
 const ITINERARY_NAME_COUNT = 4;
 

@@ -10,6 +10,7 @@ import type {
 import type { SelectQueryBuilder } from 'kysely';
 import { matchAny } from '../../database/expressions';
 import type { Database, Tables } from '../../database/schema';
+import { groupBy } from '../collections';
 
 type Relations = Pick<Incident, 'trip' | 'timeline'>;
 export type IncidentRow = Omit<Incident, keyof Relations>;
@@ -72,7 +73,6 @@ function buildTimeline(
   timelineRows: TimelineRow[]
 ): IncidentTimelineEntry[] {
   return timelineRows
-    .filter(({ incidentId }) => incidentId === row.id)
     .filter(({ incidentVersion }) => incidentVersion <= row.version)
     .map(({ entry }) => entry);
 }
@@ -90,9 +90,10 @@ export async function attachRelations<Row extends IncidentRow>(
     db,
     rows.flatMap(row => row.tripId ?? [])
   );
+  const timelineRowsById = groupBy(timelineRows, row => row.incidentId);
   return rows.map(row => ({
     ...row,
     trip: trips.find(trip => trip.id === row.tripId) ?? null,
-    timeline: buildTimeline(row, timelineRows),
+    timeline: buildTimeline(row, timelineRowsById.get(row.id) ?? []),
   }));
 }

@@ -10,27 +10,19 @@ import {
   type ServiceContext,
 } from '../context';
 import { ConflictError } from '../errors';
-import {
-  lockIncident,
-  readIncident,
-  selectIncidents,
-  type IncidentActor,
-} from './incidentQueries';
+import { lockIncident, type IncidentActor } from './incidentQueries';
+import { getIncident } from './incidents';
 import { enforceReplyLimit } from './limits';
 import { selectReplies, type IncidentRow } from './relations';
 import { canTransition, storeStateChange } from './states';
 
 export async function listReplies(
-  { db }: ServiceContext,
-  actor: IncidentActor,
+  context: ServiceContext,
+  userId: string,
   incidentId: string
 ): Promise<IncidentReply[]> {
-  const incident = await readIncident(
-    db,
-    selectIncidents(db, actor),
-    incidentId
-  );
-  return selectReplies(db).where('incidentId', '=', incident.id).execute();
+  const { timeline } = await getIncident(context, userId, incidentId);
+  return timeline.filter(entry => entry.kind === 'reply');
 }
 
 function assertAcceptsReplies({ state, userId }: IncidentRow): void {

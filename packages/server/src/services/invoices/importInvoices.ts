@@ -2,9 +2,9 @@
 // reopens no paid one, and never applies the same row twice.
 
 import type { PaymentStatus } from '@vaivem/shared';
-import { sql } from 'kysely';
 import { matchAny } from '../../database/expressions';
 import type { Tables } from '../../database/schema';
+import { insertMissingRows } from '../bulkWrites';
 import type { ServiceContext } from '../context';
 import { runWithLock } from '../locks';
 import {
@@ -16,7 +16,7 @@ import { hashTerms, listChangedTerms, type TermField } from './invoiceTerms';
 import { updatePaymentStatuses, upsertInvoices } from './invoiceWrites';
 
 export interface InvoiceRowOutcome {
-  rowNumber: number;
+  rowIndex: number;
   reference: string;
   action: 'create' | 'update' | 'none';
   /** The fields that an update changes. `status` means "marked paid". */
@@ -51,29 +51,26 @@ async function loadHistoryKeys(
   return new Set(importedRows.map(getHistoryKey));
 }
 
-async function recordHistory(
+function recordHistory(
   { db }: ServiceContext,
   rows: readonly InvoiceImportRow[]
 ): Promise<void> {
-  await sql`
-    insert into imported_invoice_rows (reference, terms_hash, status)
-    select * from unnest(
-      ${rows.map(row => row.reference)}::text[],
-      ${rows.map(hashTerms)}::text[],
-      ${rows.map(row => row.status)}::text[]
-    )
-    on conflict do nothing
-  `.execute(db);
+  const importedRows = rows.map(row => ({
+    reference: row.reference,
+    termsHash: hashTerms(row),
+    status: row.status,
+  }));
+  return insertMissingRows(db, 'importedInvoiceRows', importedRows);
 }
 
 function planRow(
   { row, stored }: ValidatedRow,
   historyKeys: ReadonlySet<string>
 ): InvoiceRowOutcome {
-  const { rowNumber, reference } = row;
+  const { rowIndex, reference } = row;
   const changedFields: InvoiceRowOutcome['changedFields'] = [];
   const ignoredFields: InvoiceRowOutcome['ignoredFields'] = [];
-  const outcome = { rowNumber, reference, changedFields, ignoredFields };
+  const outcome = { rowIndex, reference, changedFields, ignoredFields };
   if (!stored) return { ...outcome, action: 'create' };
 
   const termsHash = hashTerms(row);
@@ -135,7 +132,7 @@ function summarizeOutcomes(
 export function importInvoices(
   context: ServiceContext,
   inputRows: readonly InvoiceImportRow[],
-  { isDryRun = false }: { isDryRun?: boolean } = {}
+  { dryRun = false }: { dryRun?: boolean } = {}
 ): Promise<InvoiceImportSummary> {
   return runWithLock(context, 'invoices', async transaction => {
     const validatedRows = await validateImportRows(transaction, inputRows);
@@ -146,7 +143,7 @@ export function importInvoices(
       outcome: planRow(validatedRow, historyKeys),
     }));
 
-    if (!isDryRun) {
+    if (!dryRun) {
       await applyPlan(transaction, plan);
       await recordHistory(transaction, rows);
     }

@@ -13,14 +13,14 @@ import { findIdentityConflicts } from './invoiceTerms';
 
 export interface InvoiceImportRow extends InvoiceInput {
   /** Identifies the row in problems and outcomes. */
-  rowNumber: number;
+  rowIndex: number;
   /** Where staff find the row, such as `sheet "Jan", row 5`. */
   location: string;
   status: PaymentStatus;
 }
 
 export interface InvoiceImportProblem {
-  rowNumber: number;
+  rowIndex: number;
   field: keyof InvoiceInput;
   message: string;
 }
@@ -30,8 +30,8 @@ export class InvoiceImportError extends InvalidInputError {
     super(
       problems
         .map(
-          ({ rowNumber, field, message }) =>
-            `Row ${rowNumber}, ${field}: ${message}`
+          ({ rowIndex, field, message }) =>
+            `Row index ${rowIndex}, ${field}: ${message}`
         )
         .join('\n')
     );
@@ -48,14 +48,14 @@ function findDuplicateReferences(
 ): InvoiceImportProblem[] {
   const problems: InvoiceImportProblem[] = [];
   const firstLocations = new Map<string, string>();
-  for (const { reference, rowNumber, location } of rows) {
+  for (const { reference, rowIndex, location } of rows) {
     const firstLocation = firstLocations.get(reference);
     if (firstLocation === undefined) {
       firstLocations.set(reference, location);
       continue;
     }
     problems.push({
-      rowNumber,
+      rowIndex,
       field: 'reference',
       message: `The reference ${reference} is also in ${firstLocation}.`,
     });
@@ -75,7 +75,7 @@ export async function validateImportRows(
     const { data, error } = inputSchema.safeParse(row);
     for (const { path, message } of error?.issues ?? []) {
       const field = path[0] as keyof InvoiceInput;
-      fieldProblems.push({ rowNumber: row.rowNumber, field, message });
+      fieldProblems.push({ rowIndex: row.rowIndex, field, message });
     }
     // A row with invalid terms is still checked for duplicates and conflicts.
     const normalized = data ?? invoiceIdentitySchema.safeParse(row).data;
@@ -99,11 +99,11 @@ export async function validateImportRows(
     ...findDuplicateReferences(rows),
     ...validatedRows.flatMap(({ row, stored }) =>
       findIdentityConflicts(stored, row).map(conflict => ({
-        rowNumber: row.rowNumber,
+        rowIndex: row.rowIndex,
         ...conflict,
       }))
     ),
-  ].sort((left, right) => left.rowNumber - right.rowNumber);
+  ].sort((left, right) => left.rowIndex - right.rowIndex);
   if (problems.length > 0) throw new InvoiceImportError(problems);
   return validatedRows;
 }

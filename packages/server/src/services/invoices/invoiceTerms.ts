@@ -1,6 +1,6 @@
 // What staff may and may not change about an invoice that already exists.
 
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { StaffInvoice } from '@vaivem/shared';
 import type { InvoiceInput } from './invoiceInput';
 
@@ -19,7 +19,7 @@ export function listChangedTerms(
 /** Excludes the address, because the hash outlives account deletion. */
 export function hashTerms(input: InvoiceInput): string {
   const terms = JSON.stringify(TERM_FIELDS.map(field => input[field]));
-  return createHash('sha256').update(terms).digest('base64url');
+  return hash('sha256', terms, 'base64url');
 }
 
 interface IdentityConflict {

@@ -6,7 +6,9 @@ import {
   type Stop,
 } from '@vaivem/shared';
 import { matchAny } from '../../database/expressions';
+import type { Database } from '../../database/schema';
 import type { ServiceContext } from '../context';
+import type { StopPattern } from '../timetable/lineTimetable';
 
 export const STOP_LOCATION_COLUMNS = [
   'id',
@@ -19,17 +21,24 @@ export const STOP_LOCATION_COLUMNS = [
   'lng',
 ] as const;
 
-/** Lists each stop once, however many of the patterns serve it. */
-export async function loadStopPatterns(
-  { db }: ServiceContext,
+export function listPatternsByIds(
+  db: Database,
   patternIds: readonly string[]
-): Promise<Pick<LineTripPage, 'stopPatterns' | 'stops'>> {
-  const patterns = await db
+): Promise<StopPattern[]> {
+  return db
     .selectFrom('stopPatterns')
     .select(['id', 'stopIds', 'offsetMinutes'])
     .where('id', '=', matchAny([...new Set(patternIds)]))
     .orderBy('id')
     .execute();
+}
+
+/** Lists each stop once, however many of the patterns serve it. */
+export async function loadStopPatterns(
+  { db }: ServiceContext,
+  patternIds: readonly string[]
+): Promise<Pick<LineTripPage, 'stopPatterns' | 'stops'>> {
+  const patterns = await listPatternsByIds(db, patternIds);
   const stopIds = new Set(patterns.flatMap(pattern => pattern.stopIds));
   const stops = await db
     .selectFrom('stops')

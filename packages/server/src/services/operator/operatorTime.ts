@@ -5,11 +5,21 @@ import type { ServiceContext } from '../context';
 
 type TimeContext = Pick<ServiceContext, 'clock' | 'operator'>;
 
-export function getOperatorNow({ clock, operator }: TimeContext): DateTime {
-  return DateTime.fromJSDate(clock.now(), { zone: operator.timeZone });
+export function getOperatorTime(
+  { operator }: Pick<ServiceContext, 'operator'>,
+  instant: Date | string | number
+): DateTime {
+  return DateTime.fromJSDate(new Date(instant), { zone: operator.timeZone });
 }
 
-/** Today as `YYYY-MM-DD`. */
-export function getOperatorDate(context: TimeContext): string {
-  return getOperatorNow(context).toFormat('yyyy-MM-dd');
+export function getOperatorNow(context: TimeContext): DateTime {
+  return getOperatorTime(context, context.clock.now());
+}
+
+/** The day of `instant` as `YYYY-MM-DD`; today by default. */
+export function getOperatorDate(
+  context: TimeContext,
+  instant: Date | string = context.clock.now()
+): string {
+  return getOperatorTime(context, instant).toFormat('yyyy-MM-dd');
 }

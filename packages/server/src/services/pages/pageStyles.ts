@@ -44,7 +44,6 @@ button { border: 0; background: var(--accent); color: var(--on-accent); font-wei
 button:hover, button:active { opacity: 0.9; }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
 footer { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 24px; padding-top: 12px; font-size: 0.875rem; }
-.note { color: var(--secondary); font-size: 0.875rem; }
 .error { padding: 12px 16px; border-radius: 12px; background: var(--bad-tint); color: var(--bad); }
 .destructive { background: var(--bad); }
 .code { font: 700 1.5rem 'JetBrains Mono', ui-monospace, monospace; letter-spacing: 0.4em; text-align: center; }

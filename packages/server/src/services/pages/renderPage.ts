@@ -35,7 +35,7 @@ interface FormBlock {
 }
 
 export type PageBlock =
-  | { kind: 'heading' | 'paragraph' | 'note'; text: string }
+  | { kind: 'heading' | 'paragraph'; text: string }
   | { kind: 'list'; items: readonly string[] }
   | ({ kind: 'link' } & PageLink)
   | FormBlock;
@@ -86,8 +86,6 @@ function renderBlock(block: PageBlock): string {
       return `<h2>${escapeHtml(block.text)}</h2>`;
     case 'paragraph':
       return `<p>${escapeHtml(block.text)}</p>`;
-    case 'note':
-      return `<p class="note">${escapeHtml(block.text)}</p>`;
     case 'list':
       return `<ul>${block.items.map(item => `<li>${escapeHtml(item)}</li>`).join('')}</ul>`;
     case 'link':

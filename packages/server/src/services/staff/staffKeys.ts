@@ -1,6 +1,6 @@
 // Named, revocable bearer keys for staff. Only their hashes are stored.
 
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { getTimestamp, type ServiceContext } from '../context';
 import { ConflictError, NotFoundError } from '../errors';
 
@@ -15,7 +15,7 @@ export interface StaffKey {
 
 // A plain hash suffices: a key has 256 random bits.
 function hashKey(key: string): string {
-  return createHash('sha256').update(key).digest('base64url');
+  return hash('sha256', key, 'base64url');
 }
 
 export async function createStaffKey(
@@ -23,14 +23,14 @@ export async function createStaffKey(
   name: string
 ): Promise<string> {
   const key = KEY_PREFIX + randomBytes(KEY_BYTE_COUNT).toString('base64url');
-  const createdKey = await db
+  await db
     .insertInto('staffKeys')
     .values({ name, keyHash: hashKey(key), createdAt: getTimestamp(clock) })
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
-    .executeTakeFirst();
-  if (!createdKey)
-    throw new ConflictError(`An active key is already named "${name}".`);
+    .executeTakeFirstOrThrow(
+      () => new ConflictError(`An active key is already named "${name}".`)
+    );
   return key;
 }
 

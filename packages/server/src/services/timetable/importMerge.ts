@@ -1,7 +1,7 @@
 // Merges one imported line into its stored timetable.
 
 import type { Direction } from '@vaivem/shared';
-import { memoize } from './collections';
+import { memoize } from '../collections';
 import {
   clearDirection,
   createCalendar,

@@ -2,10 +2,10 @@
 
 import { sql } from 'kysely';
 import { matchAny } from '../../database/expressions';
+import { insertMissingRows } from '../bulkWrites';
 import type { ServiceContext } from '../context';
 import { listLines } from '../lines/lines';
 import { runWithLock } from '../locks';
-import { insertMissingRows } from './bulkWrites';
 import { mergeImportedLine } from './importMerge';
 import { summarizeLine, type LineSummary } from './importSummary';
 import {

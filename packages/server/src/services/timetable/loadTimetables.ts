@@ -4,15 +4,15 @@ import type { Direction } from '@vaivem/shared';
 import { sql } from 'kysely';
 import { matchAny } from '../../database/expressions';
 import type { Database } from '../../database/schema';
+import { groupBy, matchRecords, type KeySelector } from '../collections';
 import type { ServiceContext } from '../context';
 import { NotFoundError } from '../errors';
 import { DEFAULT_PATTERN_COLUMNS } from '../lines/lines';
-import { groupBy, matchRecords, type KeySelector } from './collections';
+import { listPatternsByIds } from '../lines/stops';
 import type {
   Calendar,
   DirectionTimetable,
   LineTimetable,
-  StopPattern,
 } from './lineTimetable';
 
 const LINE_KEY_SELECTORS: KeySelector<{ code: string }>[] = [
@@ -30,14 +30,6 @@ function createLookup<Row extends { id: string }>(
     if (!row) throw new Error(`The row with id ${id} was not loaded.`);
     return row;
   };
-}
-
-function loadPatterns(db: Database, ids: string[]): Promise<StopPattern[]> {
-  return db
-    .selectFrom('stopPatterns')
-    .select(['id', 'stopIds', 'offsetMinutes'])
-    .where('id', '=', matchAny([...new Set(ids)]))
-    .execute();
 }
 
 function loadCalendars(db: Database, ids: string[]): Promise<Calendar[]> {
@@ -84,7 +76,7 @@ export async function loadTimetables(
     ...schedules.map(schedule => schedule.stopPatternId),
   ].filter(id => id !== null);
   const calendarIds = schedules.map(schedule => schedule.calendarId);
-  const getPattern = createLookup(await loadPatterns(db, patternIds));
+  const getPattern = createLookup(await listPatternsByIds(db, patternIds));
   const getCalendar = createLookup(await loadCalendars(db, calendarIds));
   const stopsByLineId = groupBy(stops, stop => stop.lineId);
   const schedulesByLineId = groupBy(schedules, schedule => schedule.lineId);

@@ -2,9 +2,9 @@
 // brings their trips up to date. The caller holds the timetable lock.
 
 import { sql } from 'kysely';
+import { insertMissingRows, upsertRows } from '../bulkWrites';
 import { publishChange } from '../changes';
 import { getTimestamp, type ServiceContext } from '../context';
-import { insertMissingRows, upsertRows } from './bulkWrites';
 import { listPatterns } from './lineTimetable';
 import { hasChanges, type RowDiff, type TimetableDiff } from './timetableDiff';
 import { generateTrips, type TripCounts } from './tripGeneration';

@@ -8,7 +8,7 @@ import {
   matchRecords,
   memoize,
   type KeySelector,
-} from './collections';
+} from '../collections';
 import {
   createStopPattern,
   listServedStops,

@@ -8,10 +8,10 @@ import {
   type WeeklyService,
 } from '@vaivem/shared';
 import { Duration } from 'luxon';
+import { groupBy, matchRecords, type KeySelector } from '../collections';
 import type { ServiceContext } from '../context';
 import { InvalidInputError } from '../errors';
 import { runWithLock } from '../locks';
-import { groupBy, matchRecords, type KeySelector } from './collections';
 import {
   createCalendar,
   type DirectionTimetable,

@@ -7,12 +7,12 @@ import type {
   Trip,
   UpdateTripRequest,
 } from '@vaivem/shared';
-import { DateTime } from 'luxon';
 import { publishAnnouncement } from '../announcements/announcements';
 import { publishChange } from '../changes';
 import { runInTransaction, type ServiceContext } from '../context';
 import { ConflictError, InvalidInputError, NotFoundError } from '../errors';
 import { DEFAULT_PATTERN_COLUMNS, getLine } from '../lines/lines';
+import { getOperatorDate } from '../operator/operatorTime';
 import { getTrip } from './trips';
 import { applyTripEdit } from './tripState';
 
@@ -36,7 +36,7 @@ export function createTrip(
   { lineId, direction, scheduledDeparture, announcement }: CreateTripRequest
 ): Promise<Trip> {
   return runInTransaction(context, async transaction => {
-    const { db, operator } = transaction;
+    const { db } = transaction;
     const line = await getLine(transaction, lineId);
     // The row lock orders this insert with a concurrent edit of the stop list.
     const { stopPatternId } = await db
@@ -51,17 +51,14 @@ export function createTrip(
       });
     }
 
-    const departure = new Date(scheduledDeparture);
     const { id } = await db
       .insertInto('trips')
       .values({
         lineId,
         direction,
         stopPatternId,
-        scheduledDeparture: departure.toISOString(),
-        serviceDate: DateTime.fromJSDate(departure, {
-          zone: operator.timeZone,
-        }).toFormat('yyyy-MM-dd'),
+        scheduledDeparture,
+        serviceDate: getOperatorDate(transaction, scheduledDeparture),
       })
       .returning('id')
       .executeTakeFirstOrThrow();

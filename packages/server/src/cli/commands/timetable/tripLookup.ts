@@ -4,10 +4,10 @@ import type { Direction, Trip } from '@vaivem/shared';
 import type { ServiceContext } from '../../../services/context';
 import { InvalidInputError, NotFoundError } from '../../../services/errors';
 import { searchTrips } from '../../../services/trips/trips';
+import { formatDay, formatShortId, formatTime } from '../../formats';
 import { parseDeparture } from './arguments';
-import { formatDay, formatTime, formatTripStatus } from './tripText';
+import { formatTripStatus } from './tripText';
 
-const SHORT_ID_LENGTH = 8;
 const MAX_SUGGESTION_COUNT = 6;
 
 export interface TripOptions {
@@ -44,7 +44,7 @@ function listSelectingOptions(trips: Trip[]): string {
       const option =
         directions.size === trips.length
           ? `--direction ${trip.direction}`
-          : `--id ${trip.id.slice(0, SHORT_ID_LENGTH)}`;
+          : `--id ${formatShortId(trip.id)}`;
       return `  ${option}: ${trip.direction} to ${trip.destination}, ${formatTripStatus(trip)}`;
     })
     .join('\n');

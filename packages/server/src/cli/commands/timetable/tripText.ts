@@ -6,29 +6,9 @@ import {
   type Trip,
   type TripDetail,
 } from '@vaivem/shared';
-import { DateTime } from 'luxon';
 import type { ServiceContext } from '../../../services/context';
+import { formatDay, formatInstant, formatTime } from '../../formats';
 import { formatTable } from '../../terminal';
-
-function convertToLocalTime(
-  { operator }: ServiceContext,
-  instant: string | number
-): DateTime {
-  return DateTime.fromJSDate(new Date(instant), {
-    zone: operator.timeZone,
-  }).setLocale('en');
-}
-
-export function formatTime(
-  context: ServiceContext,
-  instant: string | number
-): string {
-  return convertToLocalTime(context, instant).toFormat('HH:mm');
-}
-
-export function formatDay(context: ServiceContext, instant: string): string {
-  return convertToLocalTime(context, instant).toFormat('ccc yyyy-MM-dd');
-}
 
 export function formatTripCount(count: number): string {
   return count === 1 ? '1 trip' : `${count} trips`;
@@ -74,7 +54,7 @@ export function formatTripTable(
   return formatTable(
     ['Day', 'Time', 'Estimate', 'Line', 'Direction', 'Destination', 'Status'],
     trips.map(trip => [
-      convertToLocalTime(context, trip.scheduledDeparture).toFormat('ccc dd'),
+      formatInstant(context, trip.scheduledDeparture, 'ccc dd'),
       formatTime(context, trip.scheduledDeparture),
       trip.status === 'delayed'
         ? formatTime(context, trip.estimatedDeparture)

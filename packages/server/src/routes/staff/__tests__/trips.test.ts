@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, onTestFinished } from 'vitest';
-import { startTestServer } from '../../../../test/testServer';
+import { describe, expect } from 'vitest';
+import { startSecondInstance } from '../../../../test/fixtures';
 import {
   createTestLine,
   createTestTrip,
@@ -487,11 +487,7 @@ describe('background jobs', () => {
   }) => {
     await saveServices(server, line.code, { departures: ['08:00'] });
     server.clock.freezeAt(getInstant('06:00', '2027-04-05'));
-    const restartedServer = await startTestServer({
-      environment: { DATABASE_URL: server.databaseUrl },
-      clock: server.clock,
-    });
-    onTestFinished(() => restartedServer.stop());
+    const restartedServer = await startSecondInstance(server);
     await expect.poll(() => listBoardTrips(restartedServer)).toHaveLength(1);
   });
 

@@ -3,7 +3,7 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { findMaximum } from '../selection';
+import { findMaximum } from '../../collections';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SPACE_BEFORE_OPENING_QUOTE = /([,;]) +"(?!")/g;

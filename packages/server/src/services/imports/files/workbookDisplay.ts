@@ -2,7 +2,7 @@
 // zero-padded number formats (7 shown as 07) and formula errors, which the
 // library returns as empty cells.
 
-import { memoize } from '../../timetable/collections';
+import { memoize } from '../../collections';
 import { parseCellAddress } from './cellAddress';
 
 export interface CellDisplay {

@@ -1,8 +1,8 @@
 // Decides which of a route's trips are outbound and which are the return.
 
 import type { Direction } from '@vaivem/shared';
+import { findLargestGroup, findMaximum } from '../../collections';
 import type { StopInput } from '../../timetable/timetableInput';
-import { findLargestGroup, findMaximum } from '../selection';
 import { measureDistance } from '../stopTimes';
 import type { FeedTrip } from './trips';
 

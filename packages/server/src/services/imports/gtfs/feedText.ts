@@ -1,12 +1,11 @@
 // Turns a feed's names into text that fits the board.
 
-import { compareLineCodes } from '@vaivem/shared';
 import {
-  cleanText,
+  compareLineCodes,
   MAX_CODE_LENGTH,
   MAX_NAME_LENGTH,
-  truncateText,
-} from '../lineText';
+} from '@vaivem/shared';
+import { cleanText, truncateText } from '../lineText';
 import type { FeedRow } from './feedTables';
 
 // "SN" and "s/n" stand for "sem número".

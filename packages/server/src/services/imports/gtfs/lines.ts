@@ -2,8 +2,8 @@
 // and the destination and itinerary that the board shows.
 
 import type { Direction } from '@vaivem/shared';
+import { findLargestGroup, findMaximum } from '../../collections';
 import type { LineInput, StopInput } from '../../timetable/timetableInput';
-import { findLargestGroup, findMaximum } from '../selection';
 import { summarizeItinerary } from '../lineText';
 import { measureDistance } from '../stopTimes';
 import { findCommonestTrips, isLoop, type DirectedTrip } from './directions';

@@ -1,10 +1,10 @@
 // Reads a zipped GTFS feed into the timetable that `importTimetable` stores.
 
+import { groupBy } from '../../collections';
 import type { ServiceContext } from '../../context';
 import { InvalidInputError } from '../../errors';
 import { getOperatorDate } from '../../operator/operatorTime';
 import type { LineInput } from '../../timetable/timetableInput';
-import { groupBy } from '../../timetable/collections';
 import { checkFeedTimeZone, readCalendars } from './calendars';
 import { assignDirections } from './directions';
 import { openFeed, readRowsById } from './feedTables';

@@ -2,12 +2,11 @@
 // pattern and its departures, repairing the defects that real feeds have.
 
 import { MAX_OFFSET_MINUTES, MAX_STOPS_PER_TRIP } from '@vaivem/shared';
+import { findMaximum, groupBy } from '../../collections';
 import type {
   StopInput,
   StopPatternInput,
 } from '../../timetable/timetableInput';
-import { groupBy } from '../../timetable/collections';
-import { findMaximum } from '../selection';
 import {
   buildStopPattern,
   DAY_SECONDS,

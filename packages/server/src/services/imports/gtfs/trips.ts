@@ -2,13 +2,13 @@
 // skipped and reported; it does not fail the feed.
 
 import type { Direction } from '@vaivem/shared';
+import { groupBy } from '../../collections';
 import { PayloadTooLargeError } from '../../errors';
 import type {
   CalendarInput,
   StopInput,
   StopPatternInput,
 } from '../../timetable/timetableInput';
-import { groupBy } from '../../timetable/collections';
 import { readRowsById, type Feed, type FeedRow } from './feedTables';
 import { cleanFeedText } from './feedText';
 import {

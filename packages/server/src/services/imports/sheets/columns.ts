@@ -1,7 +1,7 @@
 // Finds the header row of a sheet and maps its cells to known columns.
 
 import { normalizeText } from '@vaivem/shared';
-import { findMaximum } from '../selection';
+import { findMaximum } from '../../collections';
 import { HEADER_SEARCH_ROW_COUNT } from '../files/csv';
 
 export interface SheetLayout<Column extends string> {

@@ -1,7 +1,12 @@
 // Parsers of the cells that hold text, codes and keywords.
 
-import { countCharacters, normalizeText } from '@vaivem/shared';
-import { cleanText, MAX_CODE_LENGTH, MAX_NAME_LENGTH } from '../lineText';
+import {
+  countCharacters,
+  MAX_CODE_LENGTH,
+  MAX_NAME_LENGTH,
+  normalizeText,
+} from '@vaivem/shared';
+import { cleanText } from '../lineText';
 import { CellError } from './sheetProblems';
 
 const FORMULA_ERROR = /^#(?:N\/[AD]|[\p{Uppercase_Letter}/0]+[!?]|#+)$/u;

@@ -1,9 +1,8 @@
 // Splits a timetable sheet into blocks: runs of rows with the same line,
 // direction and days, which list the stops in route order.
 
-import type { Direction } from '@vaivem/shared';
+import { MAX_DISTRICT_LENGTH, type Direction } from '@vaivem/shared';
 import type { StopInput } from '../../timetable/timetableInput';
-import { MAX_DISTRICT_LENGTH } from '../lineText';
 import { parseDegrees } from '../sheets/numberCells';
 import { getCell } from '../sheets/sheetProblems';
 import {

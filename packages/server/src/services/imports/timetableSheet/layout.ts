@@ -1,7 +1,7 @@
 // The columns of a timetable sheet: one row per stop and one column per trip.
 
 import { normalizeText } from '@vaivem/shared';
-import { groupBy } from '../../timetable/collections';
+import { groupBy } from '../../collections';
 import type { SheetHeader, SheetLayout } from '../sheets/columns';
 import { matchTime } from '../sheets/dateCells';
 import {

@@ -1,14 +1,13 @@
 // Builds a line from its blocks of a timetable sheet.
 
-import { normalizeText, type Direction } from '@vaivem/shared';
+import { MAX_NAME_LENGTH, normalizeText, type Direction } from '@vaivem/shared';
+import { findMaximum, groupBy } from '../../collections';
 import type {
   LineInput,
   ScheduleInput,
   StopPatternInput,
 } from '../../timetable/timetableInput';
-import { groupBy } from '../../timetable/collections';
-import { findMaximum } from '../selection';
-import { MAX_NAME_LENGTH, summarizeItinerary, truncateText } from '../lineText';
+import { summarizeItinerary, truncateText } from '../lineText';
 import { parseOptionalText } from '../sheets/textCells';
 import { buildStopPattern } from '../stopTimes';
 import type { Block, StopRow } from './blocks';

@@ -1,8 +1,8 @@
 // Reads an operator's timetable sheet into the timetable that
 // `importTimetable` stores.
 
+import { groupBy } from '../../collections';
 import type { LineInput } from '../../timetable/timetableInput';
-import { groupBy } from '../../timetable/collections';
 import { describeIgnoredColumns, readSheet } from '../sheets/readSheet';
 import { describeLostZeros, removeLeadingZeros } from '../sheets/textCells';
 import { hasValidKey, splitBlocks } from './blocks';

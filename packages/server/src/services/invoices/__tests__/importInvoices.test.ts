@@ -21,7 +21,7 @@ function buildRow(
 ): InvoiceImportRow {
   return {
     ...buildInvoiceInput(server),
-    rowNumber: 2,
+    rowIndex: 2,
     location: 'row 2',
     status: 'open',
     ...overrides,
@@ -45,11 +45,7 @@ const test = baseTest.extend<{ row: InvoiceImportRow }>({
 describe('a first import', () => {
   test('stores the row as written', async ({ server, row }) => {
     await importRows(server, row);
-    const {
-      rowNumber: _rowNumber,
-      location: _location,
-      ...expectedFields
-    } = row;
+    const { rowIndex: _rowIndex, location: _location, ...expectedFields } = row;
     expect(await findStored(server, row)).toMatchObject(expectedFields);
   });
 
@@ -101,7 +97,7 @@ describe('a first import', () => {
 
 describe('a dry run', () => {
   test('stores nothing', async ({ server, row }) => {
-    await importInvoices(server.context, [row], { isDryRun: true });
+    await importInvoices(server.context, [row], { dryRun: true });
     expect(await findStored(server, row)).toBeUndefined();
   });
 
@@ -109,7 +105,7 @@ describe('a dry run', () => {
     await importRows(server, row);
     const rows = [{ ...row, slipUrl: REPLACED_SLIP_URL }, buildRow(server)];
     const dryRunSummary = await importInvoices(server.context, rows, {
-      isDryRun: true,
+      dryRun: true,
     });
     expect(dryRunSummary).toMatchObject({ createdCount: 1, updatedCount: 1 });
     expect(await importRows(server, ...rows)).toEqual(dryRunSummary);
@@ -123,17 +119,17 @@ describe('a sheet with problems', () => {
       server,
       { ...row, email: 'other@example.com', month: '2027-02', slipUrl: 'x' },
       buildRow(server, {
-        rowNumber: 3,
+        rowIndex: 3,
         email: 'not an address',
         pixCode: createSamplePixCode(100),
         slipUrl: 'http://slips.example.com/1',
       }),
-      buildRow(server, { rowNumber: 4, amountCents: 0, dueDate: '2027-02-30' }),
-      { ...row, rowNumber: 5 }
+      buildRow(server, { rowIndex: 4, amountCents: 0, dueDate: '2027-02-30' }),
+      { ...row, rowIndex: 5 }
     ).catch(error => error);
 
     expect(
-      error.problems.map(({ rowNumber, field }) => `${rowNumber} ${field}`)
+      error.problems.map(({ rowIndex, field }) => `${rowIndex} ${field}`)
     ).toEqual([
       '2 slipUrl',
       '2 email',
@@ -149,8 +145,8 @@ describe('a sheet with problems', () => {
 
   test('stores none of its valid rows', async ({ server, row }) => {
     await expect(
-      importRows(server, row, buildRow(server, { rowNumber: 3, month: '13' }))
-    ).rejects.toThrow('Row 3, month: Must be a month as YYYY-MM.');
+      importRows(server, row, buildRow(server, { rowIndex: 3, month: '13' }))
+    ).rejects.toThrow('Row index 3, month: Must be a month as YYYY-MM.');
     expect(await findStored(server, row)).toBeUndefined();
   });
 });

@@ -1,4 +1,4 @@
-// Grouping, memoization and one-to-one matching of in-memory records.
+// Grouping, selection, memoization and one-to-one matching of in-memory records.
 
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
@@ -12,6 +12,28 @@ export function groupBy<Item, Key>(
     else groups.set(key, [item]);
   }
   return groups;
+}
+
+/** The item with the highest score; the first one wins a tie. */
+export function findMaximum<Item>(
+  items: Iterable<Item>,
+  getScore: (item: Item) => number
+): Item | undefined {
+  let best: { item: Item; score: number } | undefined;
+  for (const item of items) {
+    const score = getScore(item);
+    if (!best || score > best.score) best = { item, score };
+  }
+  return best?.item;
+}
+
+/** The items that share the most frequent key; the first key wins a tie. */
+export function findLargestGroup<Item>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => unknown
+): Item[] {
+  const groups = groupBy(items, getKey).values();
+  return findMaximum(groups, group => group.length) ?? [];
 }
 
 /** Caches by the identity of the argument. */

@@ -1,7 +1,7 @@
 // Writes any number of rows in one statement, passed as one JSON parameter.
 
 import { sql, type Insertable, type RawBuilder } from 'kysely';
-import type { Database, Tables } from '../../database/schema';
+import type { Database, Tables } from '../database/schema';
 
 function convertToSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
@@ -27,11 +27,11 @@ async function insertRows(
     select ${columnList} from json_populate_recordset(
       null::${sql.table(table)}, ${JSON.stringify(records)}
     )
-    on conflict (id) ${buildConflictAction(columns)}
+    on conflict ${buildConflictAction(columns)}
   `.execute(db);
 }
 
-/** Skips the rows whose id exists. All rows must have the same keys. */
+/** Skips the rows that exist. All rows must have the same keys. */
 export function insertMissingRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
@@ -50,6 +50,6 @@ export function upsertRows<Table extends keyof Tables>(
     const assignments = columns.map(
       column => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`
     );
-    return sql`do update set ${sql.join(assignments)}`;
+    return sql`(id) do update set ${sql.join(assignments)}`;
   });
 }
