@@ -2,7 +2,6 @@
 
 import { randomUUID } from 'node:crypto';
 import type { Announcement, PublishAnnouncementRequest } from '@vaivem/shared';
-import { sql } from 'kysely';
 import type { TestServer } from './testServer';
 
 export async function publishTestAnnouncement(
@@ -20,12 +19,4 @@ export async function publishTestAnnouncement(
     })
     .expect(201);
   return response.body;
-}
-
-/** Counts the jobs that are running or have yet to make their first attempt. */
-export async function countActiveJobs({ context }: TestServer) {
-  const { rows } = await sql`
-    select from graphile_worker.jobs where attempts = 0 or locked_at is not null
-  `.execute(context.db);
-  return rows.length;
 }

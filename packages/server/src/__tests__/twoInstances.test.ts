@@ -1,6 +1,6 @@
 import { expect, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../../../dev/server/databases';
-import { countActiveJobs } from '../../test/announcementFixtures';
+import { countActiveJobs } from '../../test/databaseActivity';
 import { startSecondInstance, test } from '../../test/fixtures';
 import { createUniqueEmail, startTestServer } from '../../test/testServer';
 import { openAuthenticatedSocket } from '../../test/testSocket';

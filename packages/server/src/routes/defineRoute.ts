@@ -12,6 +12,7 @@ import type { Instance } from '../realtime/instance';
 import type { ResponseCache } from '../realtime/responseCache';
 import type { SessionClaims } from '../services/auth/sessionTokens';
 import type { ServerContext } from '../services/context';
+import { queueForLock, type LockName } from '../services/locks';
 import { runAudited } from '../services/staff/auditTrail';
 import { parseInput } from '../services/validation';
 
@@ -155,6 +156,8 @@ export function defineStaffRoute<
   definition: RouteDefinition<Params, Query, Body, Result> & {
     /** The body's fields for the audit trail; never a passenger's data. */
     getAuditDetails?(body: Body): Record<string, unknown>;
+    /** The lock that `handle` takes, if an import can hold it for long. */
+    lockName?: LockName;
   }
 ): Route {
   const readInput = createInputReader(definition, STAFF_BODY_LIMIT_KILOBYTES);
@@ -174,9 +177,12 @@ export function defineStaffRoute<
           ...definition.getAuditDetails?.(input.body),
         },
       };
-      return runAudited(instance.context, auditedAction, async context =>
-        definition.handle({ ...input, context })
-      );
+      const runWrite = (): Promise<unknown> =>
+        runAudited(instance.context, auditedAction, async context =>
+          definition.handle({ ...input, context })
+        );
+      const { lockName } = definition;
+      return lockName ? queueForLock(lockName, runWrite) : runWrite();
     },
   };
 }

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { runInTransaction, type ServiceContext } from './context';
 
 /** `timetable` covers imports, line edits and trip generation. */
-type LockName =
+export type LockName =
   'announcements' | 'invoices' | 'timetable' | `push_token:${string}`;
 
 /** Runs `work` in a transaction that holds the lock until it ends. */
@@ -20,4 +20,21 @@ export function runWithLock<Result>(
     `.execute(transaction.db);
     return work(transaction);
   });
+}
+
+const lastTaskByLockName = new Map<LockName, Promise<unknown>>();
+
+/**
+ * Runs this process's tasks for `lockName` one at a time. A task that waits in
+ * PostgreSQL holds a connection, so a burst of them during a long import would
+ * exhaust the pool.
+ */
+export function queueForLock<Result>(
+  lockName: LockName,
+  task: () => Promise<Result>
+): Promise<Result> {
+  const previousTask = lastTaskByLockName.get(lockName) ?? Promise.resolve();
+  const result = previousTask.then(task, task);
+  lastTaskByLockName.set(lockName, result);
+  return result;
 }

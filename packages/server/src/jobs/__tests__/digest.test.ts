@@ -1,9 +1,7 @@
 import { DateTime } from 'luxon';
 import { beforeEach, describe, expect } from 'vitest';
-import {
-  countActiveJobs,
-  publishTestAnnouncement,
-} from '../../../test/announcementFixtures';
+import { publishTestAnnouncement } from '../../../test/announcementFixtures';
+import { countActiveJobs } from '../../../test/databaseActivity';
 import { startSecondInstance, test as baseTest } from '../../../test/fixtures';
 import type { TestPassenger, TestServer } from '../../../test/testServer';
 import { createTestLine } from '../../../test/timetableFixtures';

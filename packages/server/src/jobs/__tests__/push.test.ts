@@ -10,10 +10,11 @@ import {
   test,
   vi,
 } from 'vitest';
+import { publishTestAnnouncement } from '../../../test/announcementFixtures';
 import {
   countActiveJobs,
-  publishTestAnnouncement,
-} from '../../../test/announcementFixtures';
+  countBlockedQueries,
+} from '../../../test/databaseActivity';
 import { startTestServer, type TestServer } from '../../../test/testServer';
 import { createTestLine } from '../../../test/timetableFixtures';
 import type { PushSender } from '../../ports';
@@ -72,14 +73,6 @@ async function insertDevices(deviceCount: number) {
 
 async function waitForJobs() {
   await expect.poll(() => countActiveJobs(server)).toBe(0);
-}
-
-async function countBlockedQueries() {
-  const { rows } = await sql`
-    select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.context.db);
-  return rows.length;
 }
 
 async function deliverAnnouncement(overrides = {}) {
@@ -193,7 +186,7 @@ describe('tokens', () => {
           .put('/me/push-token')
           .send({ token: pushToken, platform: 'android' })
           .then(response => response.status);
-        await expect.poll(countBlockedQueries).toBe(1);
+        await expect.poll(() => countBlockedQueries(server)).toBe(1);
         await db.deleteFrom(table).where(column, '=', userId).execute();
       });
       expect(await status).toBe(401);

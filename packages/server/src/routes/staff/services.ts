@@ -38,6 +38,7 @@ export const staffServiceRoutes: Route[] = [
     method: 'put',
     path: '/staff/lines/:code/services',
     summary: "Replace a line's weekly services",
+    lockName: 'timetable',
     params: lineCodeParamsSchema,
     body: saveServicesRequestSchema,
     response: serviceListSchema,
@@ -58,6 +59,7 @@ export const staffServiceRoutes: Route[] = [
     method: 'put',
     path: '/staff/days-without-service/:date',
     summary: 'Declare a day without service for all lines',
+    lockName: 'timetable',
     params: dateParamsSchema,
     response: dayWithoutServiceSchema,
     handle: ({ context, params: { date } }) =>
@@ -67,6 +69,7 @@ export const staffServiceRoutes: Route[] = [
     method: 'delete',
     path: '/staff/days-without-service/:date',
     summary: 'Undo a day without service for all lines',
+    lockName: 'timetable',
     params: dateParamsSchema,
     async handle({ context, params: { date } }) {
       await removeDayWithoutService(context, { date, lineCode: null });
@@ -76,6 +79,7 @@ export const staffServiceRoutes: Route[] = [
     method: 'put',
     path: '/staff/lines/:code/days-without-service/:date',
     summary: 'Declare a day without service for one line',
+    lockName: 'timetable',
     params: lineDateParamsSchema,
     response: dayWithoutServiceSchema,
     handle: ({ context, params: { date, code } }) =>
@@ -85,6 +89,7 @@ export const staffServiceRoutes: Route[] = [
     method: 'delete',
     path: '/staff/lines/:code/days-without-service/:date',
     summary: 'Undo a day without service for one line',
+    lockName: 'timetable',
     params: lineDateParamsSchema,
     async handle({ context, params: { date, code } }) {
       await removeDayWithoutService(context, { date, lineCode: code });

@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { countBlockedQueries } from '../../../../test/databaseActivity';
 import {
   createTestLine,
   createTestTrip,
@@ -14,6 +15,7 @@ import {
   summarizeTrips,
   test,
 } from '../../../../test/timetableHarness';
+import { runWithLock } from '../../../services/locks';
 
 function saveStops(server, line, stops) {
   return createTestLine(server, {
@@ -54,6 +56,21 @@ describe('PUT /staff/lines/:code', () => {
       [1, 2, 3].map(() => createTestLine(server, { code: '07' }))
     );
     expect(new Set(listIds(lines)).size).toBe(1);
+  });
+
+  test('requests that wait for an import leave connections for passengers', async ({
+    server,
+    passenger,
+  }) => {
+    let savedLines;
+    await runWithLock(server.context, 'timetable', async () => {
+      savedLines = Promise.all(
+        Array.from({ length: 12 }, () => createTestLine(server))
+      );
+      await expect.poll(() => countBlockedQueries(server)).toBeGreaterThan(0);
+      await passenger.api.get('/me').expect(200);
+    });
+    expect(await savedLines).toHaveLength(12);
   });
 
   test("keeps the line's status", async ({ server }) => {
