@@ -18,18 +18,12 @@ export function escapeControlCharacters(text: string): string {
   );
 }
 
-/** A cell must not contain a line break. */
 export function formatTable(headers: string[], rows: string[][]): string {
   const table = new Table({
     head: headers,
     style: { head: [], border: [], compact: true },
   });
-  // cli-table3's layout is quadratic in the row count, so each column is passed
-  // as one multi-line cell. The compact style draws both the same way.
-  const columns = headers.map((_header, index) =>
-    escapeControlCharacters(rows.map(row => row[index]).join('\n'))
-  );
-  if (rows.length > 0) table.push(columns);
+  for (const row of rows) table.push(row.map(escapeControlCharacters));
   return table.toString();
 }
 
