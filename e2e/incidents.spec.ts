@@ -104,6 +104,24 @@ test('acceptance check 7: a report made in airplane mode is pending, then open',
   ]);
 });
 
+test('a toast does not cover the + button', async ({
+  app,
+  page,
+  passenger,
+}) => {
+  await app.open(passenger);
+  await fillForm(app);
+  await app.pressButton('Send report');
+  await getRow(app).waitFor();
+  await page.getByRole('status').click({ trial: true });
+
+  const toast = await page.getByRole('status').boundingBox();
+  const button = await page
+    .getByRole('button', { name: 'New incident' })
+    .boundingBox();
+  expect(toast!.y + toast!.height).toBeLessThan(button!.y);
+});
+
 test('acceptance check 8: no line and 5 characters give two errors and send nothing', async ({
   app,
   page,

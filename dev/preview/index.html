@@ -18,6 +18,13 @@
         display: flex;
         flex-direction: column;
       }
+      /* Text inputs grow with their content and have no focus ring on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+      [role='searchbox'] {
+        outline: none;
+      }
     </style>
   </head>
   <body>

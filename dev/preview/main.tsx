@@ -6,6 +6,7 @@ import type { Capabilities } from '../../packages/mobile/src/ports/capabilities'
 import { apiUrl, connectivity } from './standIns/connectivity';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { deepLinks } from './standIns/deepLinks';
+import { device } from './standIns/device';
 import { googleSignIn } from './standIns/googleSignIn';
 import { LeafletStopMap } from './standIns/map/LeafletStopMap';
 import { locationProvider } from './standIns/location';
@@ -20,11 +21,7 @@ const capabilities: Capabilities = {
   connectivity,
   location: locationProvider,
   clipboard: { writeText: text => navigator.clipboard.writeText(text) },
-  device: {
-    getName: () => 'Browser preview',
-    getLanguageTag: () => navigator.language,
-    generateUuid: () => crypto.randomUUID(),
-  },
+  device,
   deepLinks,
   crashReporter: { captureError: error => console.error(error) },
   googleSignIn,

@@ -2,7 +2,7 @@
 
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Appearance, Platform, StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { createI18n, getLanguageForTag } from '../i18n/createI18n';
 import { ThemeContext } from '../theme/ThemeContext';
@@ -19,6 +19,7 @@ export function AppProviders({
   runtime,
   children,
 }: AppProvidersProps): ReactElement {
+  const { device } = runtime.capabilities;
   const settings = useStore(runtime.settingsStore);
   const utcOffsets = useStore(
     runtime.operatorStore,
@@ -34,17 +35,14 @@ export function AppProviders({
     settings.appearance === 'system' ? systemScheme : settings.appearance;
   const language =
     settings.language === 'system'
-      ? getLanguageForTag(runtime.capabilities.device.getLanguageTag())
+      ? getLanguageForTag(device.getLanguageTag())
       : settings.language;
   const i18n = useMemo(() => createI18n(language), [language]);
 
-  // System dialogs and the keyboard follow the passenger's choice too.
-  useEffect(() => {
-    if (Platform.OS === 'web') return;
-    Appearance.setColorScheme(
-      settings.appearance === 'system' ? 'unspecified' : settings.appearance
-    );
-  }, [settings.appearance]);
+  useEffect(
+    () => device.setAppearance(settings.appearance),
+    [device, settings.appearance]
+  );
 
   return (
     <AppContext value={runtime}>

@@ -27,6 +27,7 @@ export function useUserPosition({
   const isForeground = useStore(deviceStore, device => device.isForeground);
   const [isGranted, setIsGranted] = useState(false);
   const [position, setPosition] = useState<Coordinate | null>(null);
+  const [attemptCount, setAttemptCount] = useState(0);
   const isRequestPending = useRef(false);
 
   const settleRequest = useEffectEvent((result: Coordinate | null) => {
@@ -36,6 +37,8 @@ export function useUserPosition({
     else onFailure('unavailable');
   });
 
+  // A watch that failed, as with location switched off, never reports again,
+  // so each attempt starts a new one.
   useEffect(() => {
     if (!isGranted || !isForeground) return;
     return location.watchPosition(
@@ -45,14 +48,15 @@ export function useUserPosition({
       },
       () => settleRequest(null)
     );
-  }, [isForeground, isGranted, location]);
+  }, [attemptCount, isForeground, isGranted, location]);
 
   async function requestPosition(): Promise<void> {
     const permission = await location.requestPermission();
     setIsGranted(permission === 'granted');
-    if (permission === 'denied') onFailure('denied');
-    else if (position) onFound(position);
-    else isRequestPending.current = true;
+    if (permission === 'denied') return onFailure('denied');
+    if (position) return onFound(position);
+    isRequestPending.current = true;
+    setAttemptCount(count => count + 1);
   }
 
   return { position: isGranted ? position : null, requestPosition };

@@ -1,6 +1,6 @@
-// The phone's model name, language and source of random identifiers.
+// The phone's model name, system settings and source of random identifiers.
 
-import { Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import { getBrand, getModel } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import { v4 as generateUuidV4 } from 'uuid';
@@ -20,4 +20,11 @@ export const device: Device = {
   getLanguageTag: () => getLocales()[0]?.languageTag ?? 'en',
 
   generateUuid: () => generateUuidV4(),
+
+  setAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance
+    ),
+
+  openSettings: () => void Linking.openSettings(),
 };

@@ -26,6 +26,10 @@ export interface Device {
   getLanguageTag(): string;
   /** A version 4 UUID from a secure random source. */
   generateUuid(): string;
+  /** The colour scheme of system dialogs and the keyboard. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
+  /** Opens the app's page in the system settings. */
+  openSettings(): void;
 }
 
 export interface GoogleSignIn {

@@ -3,7 +3,7 @@
 import { compareLineCodes, type Announcement } from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { capitalizeText, joinTexts } from '../../helpers/text';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -31,7 +31,6 @@ export function AnnouncementRow({
 }: AnnouncementRowProps): ReactElement {
   const { t } = useTranslation(['announcements', 'common']);
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const { formatTime, formatOtherDay } = useTimeFormat();
   const { id, category, title, body, lineCodes, publishedAt } = announcement;
 
@@ -65,7 +64,7 @@ export function AnnouncementRow({
       <CategoryTile category={category} />
       <View style={styles.content}>
         <WrappingRow
-          minContentWidth={MIN_LABELS_WIDTH * fontScale}
+          minContentWidth={MIN_LABELS_WIDTH}
           style={styles.details}
           trailing={
             <View style={styles.time}>

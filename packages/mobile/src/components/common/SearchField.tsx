@@ -67,8 +67,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: spacing.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 15,

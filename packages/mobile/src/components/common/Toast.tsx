@@ -1,12 +1,13 @@
 // Brief confirmations above the tab bar, with an optional action.
 
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 import { ThemeContext } from '../../theme/ThemeContext';
 import {
   radii,
@@ -17,11 +18,15 @@ import {
   themes,
 } from '../../theme/tokens';
 import { Button } from './Button';
+import { useKeyboardHeight } from './keyboard';
 import { Text } from './Text';
+import { speakMessage } from './useSpokenMessage';
 
 const DEFAULT_DURATION_MS = 3500;
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 84;
+
+const clearanceStore = createStore(() => 0);
 
 interface ToastContent {
   message: string;
@@ -35,7 +40,15 @@ export function showToast(content: ToastContent): void {
     props: content,
     visibilityTime: content.durationMs ?? DEFAULT_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(content.message);
+  speakMessage(content.message);
+}
+
+/** Raises toasts by `height`, so that they do not cover a floating button. */
+export function useToastClearance(height: number): void {
+  useEffect(() => {
+    clearanceStore.setState(height);
+    return () => clearanceStore.setState(0);
+  }, [height]);
 }
 
 function renderToast({
@@ -70,12 +83,17 @@ const TOAST_CONFIG: ToastConfig = { message: renderToast };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const clearance = useStore(clearanceStore);
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardHeight();
+
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={insets.bottom + keyboardHeight + BOTTOM_OFFSET + clearance}
     />
   );
 }

@@ -51,7 +51,6 @@ export function ReplyComposer({
       <View style={styles.row}>
         <TextInput
           multiline
-          numberOfLines={body === '' ? 1 : undefined}
           aria-label={t('detail.writeReply')}
           placeholder={t('detail.writeReply')}
           placeholderTextColor={colors.secondary}

@@ -1,9 +1,8 @@
 // The first screen: the brand panel above the form, or beside it on a tablet.
 
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
-  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StatusBar,
@@ -11,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandHero } from '../../components/auth/BrandHero';
+import { useKeyboardScroll } from '../../components/common/keyboard';
 import { useIsTwoPane } from '../../hooks/useIsTwoPane';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing, terminalColors } from '../../theme/tokens';
@@ -24,12 +24,9 @@ export function SignInScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
   // Brings "Send code" above the keyboard along with the field.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd()
-    );
-    return () => subscription.remove();
-  }, []);
+  const handleLayout = useKeyboardScroll(() =>
+    scrollRef.current?.scrollToEnd()
+  );
 
   // On a phone the panel extends under the status bar.
   const heroStyle = isWide
@@ -47,6 +44,7 @@ export function SignInScreen(): ReactElement {
       {isFocused && !isWide && <StatusBar barStyle="light-content" />}
       <ScrollView
         ref={scrollRef}
+        onLayout={handleLayout}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -1,10 +1,12 @@
 // The one "Last updated" banner, shown over cached data that may be out of date.
 
+import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Notice } from '../../components/common/Notice';
+import { useSpokenMessage } from '../../components/common/useSpokenMessage';
 import { joinTexts } from '../../helpers/text';
 import type { ResourceState } from '../../hooks/useResource';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
@@ -14,26 +16,27 @@ interface StaleBannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StaleBanner({
+function LastUpdatedNotice({
   resource,
   style,
-}: StaleBannerProps): ReactElement | null {
+}: StaleBannerProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatOtherDay } = useTimeFormat();
-  if (resource.freshness !== 'stale' || resource.data === undefined)
-    return null;
-
   const time = joinTexts(
     [formatTime(resource.updatedAt), formatOtherDay(resource.updatedAt)],
     ', '
   );
+  const message = t('lastUpdated', { time });
+  // Hidden screens stay mounted, each with a banner of its own.
+  useSpokenMessage(useIsFocused() ? message : null);
+
   return (
-    <Notice
-      aria-live="polite"
-      tone="warning"
-      icon={WifiOff}
-      message={t('lastUpdated', { time })}
-      style={style}
-    />
+    <Notice tone="warning" icon={WifiOff} message={message} style={style} />
   );
+}
+
+export function StaleBanner(props: StaleBannerProps): ReactElement | null {
+  const { freshness, data } = props.resource;
+  if (freshness !== 'stale' || data === undefined) return null;
+  return <LastUpdatedNotice {...props} />;
 }

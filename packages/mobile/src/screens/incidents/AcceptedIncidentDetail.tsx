@@ -7,6 +7,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useKeyboardScroll } from '../../components/common/keyboard';
 import { Notice } from '../../components/common/Notice';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionHeader } from '../../components/common/SectionHeader';
@@ -45,18 +46,24 @@ function IncidentThread({
   const shownEntryCountRef = useRef(
     incident.hasUnseenReply ? 0 : reply.timeline.length
   );
-  function scrollToNewEntry(): void {
-    if (reply.timeline.length === shownEntryCountRef.current) return;
-    shownEntryCountRef.current = reply.timeline.length;
+  function scrollToLastEntry(): void {
     scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
   }
 
+  function scrollToNewEntry(): void {
+    if (reply.timeline.length === shownEntryCountRef.current) return;
+    shownEntryCountRef.current = reply.timeline.length;
+    scrollToLastEntry();
+  }
+
+  const handleLayout = useKeyboardScroll(scrollToLastEntry);
   const isClosed = incident.state === 'closed';
   return (
     <>
       <ScrollContent
         ref={scrollRef}
         refreshControl={<RefreshControl {...pullToRefresh} />}
+        onLayout={handleLayout}
         onContentSizeChange={scrollToNewEntry}
       >
         <StaleBanner resource={resource} />

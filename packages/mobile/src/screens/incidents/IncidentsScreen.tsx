@@ -1,12 +1,13 @@
 // The Incidents tab: the passenger's reports, an Open filter and the + button.
 
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { useToastClearance } from '../../components/common/Toast';
 import type { IncidentFilter } from '../../helpers/incidentList';
 import { joinTexts } from '../../helpers/text';
 import { useIncidentPages } from '../../hooks/useIncidentPages';
@@ -25,6 +26,7 @@ export function IncidentsScreen(): ReactElement {
   const pages = useIncidentPages();
   const [filter, setFilter] = useState<IncidentFilter>('all');
   const openCount = pages.data?.openCount ?? 0;
+  useToastClearance(useIsFocused() ? ADD_BUTTON_SIZE : 0);
 
   function openForm(): void {
     // The Open filter would hide the new report until it is sent.

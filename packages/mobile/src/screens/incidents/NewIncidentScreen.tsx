@@ -8,6 +8,7 @@ import { View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/common/Button';
 import { FieldError } from '../../components/common/FieldError';
+import { useKeyboardScroll } from '../../components/common/keyboard';
 import { Notice } from '../../components/common/Notice';
 import { ScreenFooter } from '../../components/common/ScreenFooter';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -39,6 +40,10 @@ export function NewIncidentScreen({
   const { control, formState } = form;
   const scrollRef = useRef<ScrollView>(null);
   const linesOffsetRef = useRef(0);
+  // The description is the only text field, and is near the end of the form.
+  const handleLayout = useKeyboardScroll(() =>
+    scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })
+  );
 
   async function submitValues(values: ReportValues): Promise<void> {
     if (!(await report.submitReport(values))) {
@@ -73,7 +78,7 @@ export function NewIncidentScreen({
 
   return (
     <DetailScreen title={t(rejection ? 'delivery.edit' : 'form.title')}>
-      <ScrollContent ref={scrollRef}>
+      <ScrollContent ref={scrollRef} onLayout={handleLayout}>
         {rejection && (
           <Notice
             tone="bad"

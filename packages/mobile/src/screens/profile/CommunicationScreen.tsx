@@ -3,7 +3,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -14,6 +13,7 @@ import {
 } from '../../components/profile/preferenceGroups';
 import { Section } from '../../components/profile/Section';
 import { SwitchRow } from '../../components/profile/SwitchRow';
+import { useCapabilities } from '../../context/AppContext';
 import { usePreferences } from '../../hooks/usePreferences';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { useUser } from '../../hooks/useUser';
@@ -21,11 +21,10 @@ import { DetailScreen } from '../common/DetailScreen';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 import { StaleBanner } from '../common/StaleBanner';
 
-const HAS_SYSTEM_SETTINGS = Platform.OS === 'ios' || Platform.OS === 'android';
-
 /** Says so when nothing can reach a closed app. */
 function PushWarning(): ReactElement | null {
   const { t } = useTranslation('profile');
+  const { device } = useCapabilities();
   const { permission } = usePushPermission();
   if (permission !== 'denied' && permission !== 'unavailable') return null;
 
@@ -41,11 +40,11 @@ function PushWarning(): ReactElement | null {
             : 'communication.pushUnavailable'
         )}
       />
-      {isDenied && HAS_SYSTEM_SETTINGS && (
+      {isDenied && (
         <Button
           variant="tinted"
           label={t('communication.openSettings')}
-          onPress={() => Linking.openSettings()}
+          onPress={() => device.openSettings()}
         />
       )}
     </>
