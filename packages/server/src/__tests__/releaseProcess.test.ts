@@ -62,6 +62,12 @@ test('a bad setting stops the start and is named', async () => {
   expect(await exitCode).toBe(1);
 });
 
+test('ops ends quietly when the reader closes its output', async () => {
+  const { child, exitCode } = spawnEntryPoint(['ops', '--help'], {});
+  child.stdout.destroy();
+  expect([await text(child.stderr), await exitCode]).toEqual(['', 0]);
+});
+
 test('SIGTERM lets a request in progress finish', async ({
   server,
   passenger,

@@ -3,7 +3,7 @@
 import type { ServiceContext } from '../services/context';
 import { enqueueJobs } from '../services/jobQueue';
 import { deleteExpiredTrips } from '../services/timetable/retention';
-import { generateTrips } from '../services/timetable/tripGeneration';
+import { extendTripHorizon } from '../services/timetable/tripGeneration';
 import type { Job } from './job';
 
 const GENERATE_TRIPS_JOB = 'generate_trips';
@@ -13,9 +13,7 @@ export const timetableJobs: Job[] = [
     name: GENERATE_TRIPS_JOB,
     // Hourly, because the operator's midnight can fall in any UTC hour.
     schedule: '5 * * * *',
-    async run(context) {
-      await generateTrips(context);
-    },
+    run: extendTripHorizon,
   },
   {
     name: 'delete_expired_trips',

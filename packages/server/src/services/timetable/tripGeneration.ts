@@ -3,7 +3,7 @@
 // staff have set.
 
 import { BOARD_LOOKAHEAD_MS } from '@vaivem/shared';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { publishChange } from '../changes';
 import { getTimestamp, type ServiceContext } from '../context';
 import { listLines } from '../lines/lines';
@@ -20,6 +20,14 @@ export interface ChangeCounts {
 export interface TripCounts extends ChangeCounts {
   /** How many of the removed trips stay listed, as cancelled. */
   cancelledCount: number;
+}
+
+interface GenerationOptions {
+  /**
+   * For a run that follows no timetable change. A trip that an earlier change
+   * skipped as started counts as unstarted again once staff delay it.
+   */
+  keepsEditedTrips?: boolean;
 }
 
 const IS_SAME_TRIP = sql`(
@@ -92,16 +100,16 @@ async function restoreReaddedTrips({
 }
 
 /** An edited trip keeps its departure, which its delay is relative to. */
-async function updateScheduledTrips({
-  db,
-  clock,
-}: ServiceContext): Promise<number> {
+async function updateScheduledTrips(
+  { db }: ServiceContext,
+  isAlterable: RawBuilder<boolean>
+): Promise<number> {
   const { numAffectedRows } = await sql`
     update trips
     set scheduled_departure = expected.scheduled_departure,
       stop_pattern_id = expected.stop_pattern_id, version = version + 1
     from expected_trips as expected
-    where ${IS_SAME_TRIP} and ${matchUnstartedTrips(clock)}
+    where ${IS_SAME_TRIP} and ${isAlterable}
       and case when trips.scheduled_departure = expected.scheduled_departure
         then trips.stop_pattern_id <> expected.stop_pattern_id
         else not is_edited end
@@ -111,15 +119,16 @@ async function updateScheduledTrips({
 
 /** Single trips follow their line's default stop list. */
 async function updateSingleTrips(
-  { db, clock }: ServiceContext,
-  lineIds: readonly string[]
+  { db }: ServiceContext,
+  lineIds: readonly string[],
+  isAlterable: RawBuilder<boolean>
 ): Promise<number> {
   const { numAffectedRows } = await sql`
     update trips
     set stop_pattern_id = ${DEFAULT_PATTERN_ID}, version = trips.version + 1
     from lines
     where lines.id = line_id and line_id = any(${lineIds})
-      and schedule_id is null and ${matchUnstartedTrips(clock)}
+      and schedule_id is null and ${isAlterable}
       and stop_pattern_id <> ${DEFAULT_PATTERN_ID}
   `.execute(db);
   return Number(numAffectedRows);
@@ -132,7 +141,8 @@ async function updateSingleTrips(
  */
 async function removeObsoleteTrips(
   { db, clock }: ServiceContext,
-  lineIds: readonly string[]
+  lineIds: readonly string[],
+  isAlterable: RawBuilder<boolean>
 ): Promise<{ id: string; isListed: boolean }[]> {
   const { rows } = await sql<{ id: string; isListed: boolean }>`
     update trips
@@ -144,7 +154,7 @@ async function removeObsoleteTrips(
     from lines
     where lines.id = line_id and line_id = any(${lineIds})
       and (not is_removed or (lines.archived_at is not null and cancelled_by is null))
-      and ${matchUnstartedTrips(clock)}
+      and ${isAlterable}
       and (schedule_id is not null or ${DEFAULT_PATTERN_ID} is null)
       and not exists (
         select from expected_trips as expected where ${IS_SAME_TRIP}
@@ -186,14 +196,20 @@ async function insertMissingTrips({
 
 async function reconcileTrips(
   context: ServiceContext,
-  lineIds: readonly string[]
+  lineIds: readonly string[],
+  { keepsEditedTrips }: GenerationOptions
 ): Promise<TripCounts> {
+  const isUnstarted = matchUnstartedTrips(context.clock);
+  const isAlterable = keepsEditedTrips
+    ? sql<boolean>`${isUnstarted} and not is_edited`
+    : isUnstarted;
+
   await reassignTrips(context, lineIds);
   const restoredCount = await restoreReaddedTrips(context);
   const updatedCount =
-    (await updateScheduledTrips(context)) +
-    (await updateSingleTrips(context, lineIds));
-  const removedTrips = await removeObsoleteTrips(context, lineIds);
+    (await updateScheduledTrips(context, isAlterable)) +
+    (await updateSingleTrips(context, lineIds, isAlterable));
+  const removedTrips = await removeObsoleteTrips(context, lineIds, isAlterable);
   const addedCount = restoredCount + (await insertMissingTrips(context));
 
   const cancelledIds = removedTrips
@@ -214,14 +230,22 @@ async function reconcileTrips(
 /** Covers every line unless `lineIds` is given. */
 export function generateTrips(
   context: ServiceContext,
-  lineIds?: readonly string[]
+  lineIds?: readonly string[],
+  options: GenerationOptions = {}
 ): Promise<TripCounts> {
   return runWithLock(context, 'timetable', async transaction => {
     // Compiling these statements takes longer than running them.
     await sql`set local jit = off`.execute(transaction.db);
     const ids = lineIds ?? (await listLines(transaction)).map(line => line.id);
     return runWithExpectedTrips(transaction, ids, () =>
-      reconcileTrips(transaction, ids)
+      reconcileTrips(transaction, ids, options)
     );
   });
+}
+
+/** The periodic run, which adds the days that have entered the horizon. */
+export async function extendTripHorizon(
+  context: ServiceContext
+): Promise<void> {
+  await generateTrips(context, undefined, { keepsEditedTrips: true });
 }

@@ -20,7 +20,7 @@ import {
   WORKDAYS,
 } from '../../../../test/timetableHarness';
 import { deleteExpiredTrips } from '../../../services/timetable/retention';
-import { generateTrips } from '../../../services/timetable/tripGeneration';
+import { extendTripHorizon } from '../../../services/timetable/tripGeneration';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
@@ -425,7 +425,7 @@ describe('days without service', () => {
     await saveServices(server, line.code, { departures: ['08:00'] });
     await server.staff.put(`${PATH}/2027-04-21`);
     server.clock.freezeAt(getInstant('06:00', '2027-04-20'));
-    await generateTrips(server.context);
+    await extendTripHorizon(server.context);
     expect(await summarizeDay(server, line, '2027-04-21')).toEqual([]);
     expect(await summarizeDay(server, line, '2027-04-22')).toEqual([
       '08:00 scheduled',
@@ -441,7 +441,7 @@ describe('days without service', () => {
     const [cancelledTrip] = await listBoardTrips(server);
     await editTrip(server, cancelledTrip, { status: 'scheduled' });
     await createTestTrip(server, line, { departsInMinutes: 60 });
-    await generateTrips(server.context);
+    await extendTripHorizon(server.context);
     expect(await summarizeDay(server, line)).toEqual([
       '07:00 scheduled',
       '08:00 scheduled',
@@ -464,10 +464,37 @@ describe('background jobs', () => {
       await saveServices(server, line.code, { departures: ['08:00'] });
       const [trip] = await listBoardTrips(server);
       const editedTrip = await editTrip(server, trip, request);
-      await generateTrips(server.context);
+      await extendTripHorizon(server.context);
       expect(await listBoardTrips(server)).toEqual([editedTrip]);
     }
   );
+
+  test('generation keeps a late trip that staff delay after its departure was removed', async ({
+    server,
+    line,
+  }) => {
+    await saveServices(server, line.code, { departures: ['05:55'] });
+    await saveServices(server, line.code);
+    const [trip] = await listBoardTrips(server);
+    const delayedTrip = await editTrip(server, trip, { delayMinutes: 40 });
+    await extendTripHorizon(server.context);
+    expect(await listBoardTrips(server)).toEqual([delayedTrip]);
+  });
+
+  test('generation keeps the stops of a late trip that staff delay after a route edit', async ({
+    server,
+    line,
+  }) => {
+    await saveServices(server, line.code, { departures: ['05:55'] });
+    await createTestLine(server, {
+      code: line.code,
+      stops: { ...line.stops, outbound: line.stops.outbound.slice(0, 2) },
+    });
+    const [trip] = await listBoardTrips(server);
+    const delayedTrip = await editTrip(server, trip, { delayMinutes: 40 });
+    await extendTripHorizon(server.context);
+    expect(await listBoardTrips(server)).toEqual([delayedTrip]);
+  });
 
   test("generation keeps yesterday's trip that is delayed past midnight", async ({
     server,
@@ -477,7 +504,7 @@ describe('background jobs', () => {
     const [trip] = await listDayTrips(server, line.code);
     const delayedTrip = await editTrip(server, trip, { delayMinutes: 150 });
     server.clock.freezeAt(getInstant('00:05', SATURDAY));
-    await generateTrips(server.context);
+    await extendTripHorizon(server.context);
     expect(await listBoardTrips(server)).toEqual([delayedTrip]);
   });
 

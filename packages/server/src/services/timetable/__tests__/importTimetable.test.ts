@@ -212,6 +212,20 @@ describe('a later import', () => {
     expect(await listBoardTrips(server)).toEqual(editedTrips);
   });
 
+  test('that changes nothing keeps a removed trip that staff have since delayed', async ({
+    server,
+  }) => {
+    await importSchedules(server, [buildSchedule('05:55')]);
+    await importSchedules(server, [buildSchedule('09:00')]);
+    const [lateTrip] = await listBoardTrips(server);
+    await editTrip(server, lateTrip, { delayMinutes: 40 });
+    await importSchedules(server, [buildSchedule('09:00')]);
+    expect(await summarizeDay(server)).toEqual([
+      '05:55 delayed',
+      '09:00 scheduled',
+    ]);
+  });
+
   test('keeps the trips of a feed that renumbers them', async ({ server }) => {
     await importSchedules(
       server,
