@@ -8,6 +8,7 @@ import type {
   AnnouncementPage,
 } from '@vaivem/shared';
 import { useState } from 'react';
+import type { OlderPageStatus } from '../components/common/PagingFooter';
 import { useSession } from '../context/AppContext';
 import { extendPage } from '../helpers/announcementHistory';
 import {
@@ -17,7 +18,7 @@ import {
 import { useResource, type ResourceState } from './useResource';
 
 interface AnnouncementHistory extends ResourceState<Announcement[]> {
-  olderPageStatus: 'none' | 'available' | 'failed';
+  olderPageStatus: OlderPageStatus;
   loadOlderPage(): void;
 }
 
@@ -46,7 +47,6 @@ export function useAnnouncementHistory(
   const history = newestPage.data && extendPage(newestPage.data, loadedHistory);
 
   const olderPageRequest = useMutation({
-    networkMode: 'always',
     async mutationFn({ items, nextCursor }: AnnouncementPage) {
       const olderPage = await cache.queryClient.ensureQueryData(
         cache.getQueryOptions(getHistoryResource(category, nextCursor))

@@ -1,6 +1,5 @@
 // One incident with its timeline, and what the passenger can do with it.
 
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Incident } from '@vaivem/shared';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -40,12 +39,7 @@ export function useSeenMark(
   }, [id, isNewlySeen, session, version]);
 }
 
-export function useCloseIncident(
-  id: string
-): UseMutationResult<Incident, Error, void> {
+export function useCloseIncident(id: string): () => Promise<void> {
   const { api, cache } = useSession();
-  return useMutation({
-    mutationFn: () => closeIncident(api, id),
-    onSuccess: incident => cacheIncident(cache, incident),
-  });
+  return async () => cacheIncident(cache, await closeIncident(api, id));
 }

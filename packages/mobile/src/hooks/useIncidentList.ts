@@ -4,6 +4,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { IncidentPage } from '@vaivem/shared';
 import { useEffect } from 'react';
+import type { OlderPageStatus } from '../components/common/PagingFooter';
 import { useSession } from '../context/AppContext';
 import {
   isOpenIncident,
@@ -19,7 +20,7 @@ import type { ResourceState } from './useResource';
 interface IncidentList {
   resource: ResourceState<IncidentPage>;
   rows: ListedIncident[];
-  olderPageStatus: 'none' | 'available' | 'failed';
+  olderPageStatus: OlderPageStatus;
   loadOlderPage(): void;
   /** Also retries the outbox. */
   refreshList(): Promise<unknown>;

@@ -1,14 +1,12 @@
 // When the next bus reaches each stop of a line.
 
-import { getEstimatedTime, type Direction } from '@vaivem/shared';
+import { getEstimatedTime, MINUTE_MS, type Direction } from '@vaivem/shared';
 import { useMemo } from 'react';
 import { useClock } from '../context/ClockContext';
 import { isBoardable, listStopVisits } from '../helpers/lineSchedule';
 import { getLineScheduleResource } from '../services/trips';
 import { useLineById } from './useLines';
 import { useResource } from './useResource';
-
-const REFRESH_INTERVAL_MS = 60_000;
 
 /** Stop id to epoch milliseconds. A suspended line has no next bus. */
 export function useNextStopTimes(
@@ -17,7 +15,7 @@ export function useNextStopTimes(
 ): Record<string, number> {
   const schedule = useResource(getLineScheduleResource(lineId, direction)).data;
   const isSuspended = useLineById().get(lineId)?.status === 'suspended';
-  const now = useClock(time => time - (time % REFRESH_INTERVAL_MS));
+  const now = useClock(time => time - (time % MINUTE_MS));
 
   return useMemo(() => {
     const timeByStopId: Record<string, number> = {};

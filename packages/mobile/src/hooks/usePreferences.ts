@@ -30,7 +30,6 @@ export function usePreferences(): PreferencesState {
     mutationKey: preferencesResource.key,
     // One scope runs in order, so the last of several quick changes wins.
     scope: { id: 'preferences' },
-    networkMode: 'always',
     mutationFn: (changes: UpdatePreferencesRequest) =>
       savePreferences(api, changes),
     onSuccess: preferences => cache.setData(preferencesResource, preferences),

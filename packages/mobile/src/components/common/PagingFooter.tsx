@@ -8,22 +8,24 @@ import { Button } from './Button';
 import { SkeletonList } from './SkeletonList';
 import { Text } from './Text';
 
+export type OlderPageStatus = 'none' | 'available' | 'failed';
+
 interface PagingFooterProps {
-  /** Null while the next page is loading. */
-  failureMessage: string | null;
+  status: OlderPageStatus;
   onRetry: () => void;
 }
 
 export function PagingFooter({
-  failureMessage,
+  status,
   onRetry,
-}: PagingFooterProps): ReactElement {
+}: PagingFooterProps): ReactElement | null {
   const { t } = useTranslation();
-  if (failureMessage === null) return <SkeletonList rowCount={1} />;
+  if (status === 'none') return null;
+  if (status === 'available') return <SkeletonList rowCount={1} />;
   return (
     <View style={styles.failure}>
       <Text variant="secondary" style={styles.message}>
-        {failureMessage}
+        {t('loadFailed.olderPage')}
       </Text>
       <Button variant="plain" label={t('actions.retry')} onPress={onRetry} />
     </View>

@@ -8,7 +8,7 @@ import { useUtcOffsets } from '../../context/ClockContext';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { spacing } from '../../theme/tokens';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 
 interface FactRowProps {
@@ -46,8 +46,7 @@ export function InvoiceFacts({
     getWallClock(Date.parse(invoice.paidAt), utcOffsets).format('YYYY-MM-DD');
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('detail.facts')} />
+    <Section title={t('detail.facts')}>
       <RowGroup>
         <FactRow label={t('detail.issuer')} value={operatorName} />
         <FactRow label={t('detail.reference')} value={invoice.reference} />
@@ -62,12 +61,11 @@ export function InvoiceFacts({
           />
         )}
       </RowGroup>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

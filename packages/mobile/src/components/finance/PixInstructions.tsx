@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
-import { SectionHeader } from '../common/SectionHeader';
+import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 
 const STEPS = ['copy', 'paste', 'confirm'] as const;
@@ -23,8 +23,7 @@ export function PixInstructions({
   const styles = useStyles();
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('steps.title')} />
+    <Section title={t('steps.title')}>
       <Card style={styles.card}>
         {STEPS.map((step, index) => (
           <View key={step} style={styles.step}>
@@ -52,12 +51,11 @@ export function PixInstructions({
           </View>
         ))}
       </Card>
-    </View>
+    </Section>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  section: { gap: spacing.sm },
   card: { gap: spacing.lg },
   step: { flexDirection: 'row', gap: spacing.md },
   stepContent: { flex: 1, gap: spacing.sm },

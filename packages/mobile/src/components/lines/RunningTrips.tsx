@@ -2,13 +2,11 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { StopVisit } from '../../helpers/lineSchedule';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
-import { spacing } from '../../theme/tokens';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { Section } from '../common/Section';
 import { TripStatusChip } from '../trips/TripStatusChip';
 
 interface RunningTripsProps {
@@ -25,8 +23,7 @@ export function RunningTrips({
   if (visits.length === 0) return null;
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('running')} />
+    <Section title={t('running')}>
       <RowGroup>
         {visits.map(({ trip, stops, estimatedTime }) => {
           const previousStop = stops.find(
@@ -50,8 +47,6 @@ export function RunningTrips({
           );
         })}
       </RowGroup>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.sm } });

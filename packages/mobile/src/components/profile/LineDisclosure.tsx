@@ -2,7 +2,6 @@
 
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Icon } from '../common/Icon';
 import { LineBadge } from '../common/LineBadge';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { StarIcon } from '../lines/StarIcon';
 
 interface LineDisclosureProps extends RankedLine {
   isExpanded: boolean;
@@ -60,7 +60,7 @@ export function LineDisclosure({
             {subtitle}
           </Text>
         </View>
-        {isFavorite && <Icon icon={Star} color="starOutline" fill="star" />}
+        {isFavorite && <StarIcon isFilled size={20} />}
         <Icon
           icon={isExpanded ? ChevronUp : ChevronDown}
           color="secondary"

@@ -29,7 +29,6 @@ export const announcements = defineTranslations(
       general: 'No general announcements',
       action: 'Show all',
     },
-    olderPageFailed: "We couldn't load older announcements.",
     detail: {
       title: 'Announcement',
       affectedLines: 'Affected lines',
@@ -75,7 +74,6 @@ export const announcements = defineTranslations(
       general: 'Nenhum aviso geral',
       action: 'Mostrar todos',
     },
-    olderPageFailed: 'Não foi possível carregar os avisos mais antigos.',
     detail: {
       title: 'Aviso',
       affectedLines: 'Linhas afetadas',

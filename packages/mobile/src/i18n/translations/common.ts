@@ -30,6 +30,7 @@ export const common = defineTranslations(
     lastUpdated: 'Last updated {{time}}',
     spokenLine: 'Line {{code}}',
     loadFailed: {
+      olderPage: "We couldn't load older items.",
       title: "We couldn't load this",
       message: 'Check your connection and try again.',
     },
@@ -74,6 +75,7 @@ export const common = defineTranslations(
     lastUpdated: 'Última atualização: {{time}}',
     spokenLine: 'Linha {{code}}',
     loadFailed: {
+      olderPage: 'Não foi possível carregar os itens mais antigos.',
       title: 'Não foi possível carregar',
       message: 'Verifique sua conexão e tente de novo.',
     },

@@ -38,7 +38,6 @@ export const incidents = defineTranslations(
       emptyMessage:
         'If something goes wrong on a ride, tell the operator here and follow the answer.',
       emptyAction: 'Report an incident',
-      olderPageFailed: "Older incidents couldn't be loaded.",
       noneOpenTitle: 'No open incidents',
       noneOpenMessage: 'Closed and unsent reports are under All.',
       unreadable_one:
@@ -157,7 +156,6 @@ export const incidents = defineTranslations(
       emptyMessage:
         'Se algo der errado na viagem, avise a operadora por aqui e acompanhe a resposta.',
       emptyAction: 'Relatar uma ocorrência',
-      olderPageFailed: 'Não foi possível carregar as ocorrências anteriores.',
       noneOpenTitle: 'Nenhuma ocorrência em aberto',
       noneOpenMessage: 'As encerradas e as não enviadas ficam em Todas.',
       unreadable_one:

@@ -5,14 +5,12 @@ import { compareLineCodes, type Announcement } from '@vaivem/shared';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { LineBadge } from '../../components/common/LineBadge';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeader } from '../../components/common/SectionHeader';
+import { Section } from '../../components/common/Section';
 import { useLineById } from '../../hooks/useLines';
-import { spacing } from '../../theme/tokens';
 
 interface AffectedLinesProps {
   announcement: Announcement;
@@ -36,8 +34,7 @@ export function AffectedLines({
     .sort((left, right) => compareLineCodes(left.code, right.code));
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('detail.affectedLines')} />
+    <Section title={t('detail.affectedLines')}>
       <RowGroup>
         {entries.map(({ code, line }) => (
           <ListRow
@@ -52,10 +49,6 @@ export function AffectedLines({
           />
         ))}
       </RowGroup>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.sm },
-});

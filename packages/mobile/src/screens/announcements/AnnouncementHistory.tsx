@@ -117,16 +117,10 @@ export function AnnouncementHistory({
           <EmptyHistory category={category} onShowAll={onShowAll} />
         }
         ListFooterComponent={
-          history.olderPageStatus === 'none' ? null : (
-            <PagingFooter
-              failureMessage={
-                history.olderPageStatus === 'failed'
-                  ? t('olderPageFailed')
-                  : null
-              }
-              onRetry={history.loadOlderPage}
-            />
-          )
+          <PagingFooter
+            status={history.olderPageStatus}
+            onRetry={history.loadOlderPage}
+          />
         }
         onEndReached={history.loadOlderPage}
         // Otherwise a new announcement is inserted above the visible area.

@@ -3,13 +3,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AnnouncementRow } from '../../components/announcements/AnnouncementRow';
 import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeader } from '../../components/common/SectionHeader';
+import { Section } from '../../components/common/Section';
 import { useAnnouncementReads } from '../../hooks/useAnnouncementReads';
 import { useLineAnnouncements } from '../../hooks/useLineAnnouncements';
-import { spacing } from '../../theme/tokens';
 
 interface LineAnnouncementsProps {
   lineId: string;
@@ -25,8 +23,7 @@ export function LineAnnouncements({
   if (announcements.length === 0) return null;
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('recent')} />
+    <Section title={t('recent')}>
       <RowGroup>
         {announcements.map(announcement => (
           <AnnouncementRow
@@ -41,8 +38,6 @@ export function LineAnnouncements({
           />
         ))}
       </RowGroup>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.sm } });

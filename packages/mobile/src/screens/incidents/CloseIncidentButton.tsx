@@ -4,9 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useCloseIncident } from '../../hooks/useIncident';
+import { ActionConfirmation } from '../common/ActionConfirmation';
 
 interface CloseIncidentButtonProps {
   incidentId: string;
@@ -16,8 +15,7 @@ export function CloseIncidentButton({
   incidentId,
 }: CloseIncidentButtonProps): ReactElement {
   const { t } = useTranslation('incidents');
-  const getErrorMessage = useErrorMessage();
-  const request = useCloseIncident(incidentId);
+  const closeIncident = useCloseIncident(incidentId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -26,20 +24,15 @@ export function CloseIncidentButton({
         variant="tinted"
         icon={Check}
         label={t('detail.close')}
-        onPress={() => {
-          request.reset();
-          setIsConfirming(true);
-        }}
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ActionConfirmation
         isVisible={isConfirming}
         title={t('detail.closeTitle')}
         message={t('detail.closeMessage')}
         confirmLabel={t('detail.confirmClose')}
-        isBusy={request.isPending}
-        error={request.error && getErrorMessage(request.error)}
-        onConfirm={() => request.mutate()}
-        onCancel={() => setIsConfirming(false)}
+        action={closeIncident}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -76,14 +76,7 @@ export function IncidentList({
   function renderFooter(): ReactElement | null {
     if (!resource.data) return <ResourcePlaceholder resource={resource} />;
     if (olderPageStatus !== 'none') {
-      return (
-        <PagingFooter
-          failureMessage={
-            olderPageStatus === 'failed' ? t('list.olderPageFailed') : null
-          }
-          onRetry={loadOlderPage}
-        />
-      );
+      return <PagingFooter status={olderPageStatus} onRetry={loadOlderPage} />;
     }
     if (rows.length > 0) return null;
     if (filter === 'open') {

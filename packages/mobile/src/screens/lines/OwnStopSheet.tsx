@@ -3,12 +3,9 @@
 import type { Stop, UpdateUserRequest, User } from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { showToast } from '../../components/common/Toast';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useUpdateUser } from '../../hooks/useUpdateUser';
 import { useUser } from '../../hooks/useUser';
+import { ActionConfirmation } from '../common/ActionConfirmation';
 
 function buildStopChange(
   stop: Stop,
@@ -39,23 +36,16 @@ export function OwnStopSheet({
   const { t } = useTranslation('lines');
   const user = useUser().data;
   const updateUser = useUpdateUser();
-  const getErrorMessage = useErrorMessage();
-  const { run, isPending, error } = useAsyncAction(async () => {
-    await updateUser(buildStopChange(stop, user));
-    onClose();
-    showToast({ message: t('ownStop.saved', { stop: stop.name }) });
-  });
 
   return (
-    <ConfirmSheet
+    <ActionConfirmation
       isVisible
       title={stop.name}
       message={t(`ownStop.${stop.direction}`)}
       confirmLabel={t('ownStop.action')}
-      isBusy={isPending}
-      error={error ? getErrorMessage(error) : null}
-      onConfirm={run}
-      onCancel={onClose}
+      successMessage={t('ownStop.saved', { stop: stop.name })}
+      action={() => updateUser(buildStopChange(stop, user))}
+      onClose={onClose}
     />
   );
 }

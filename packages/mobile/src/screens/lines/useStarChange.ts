@@ -9,8 +9,7 @@ import { useSetFavorite } from '../../hooks/useFavorites';
 const UNDO_DURATION_MS = 5000;
 
 export function useStarChange(): (line: Line, isStarred: boolean) => void {
-  const { t } = useTranslation('lines');
-  const { t: translateCommon } = useTranslation();
+  const { t } = useTranslation(['lines', 'common']);
   const setFavorite = useSetFavorite();
 
   return useCallback(
@@ -21,11 +20,11 @@ export function useStarChange(): (line: Line, isStarred: boolean) => void {
         message: t('removed', { code: line.code }),
         durationMs: UNDO_DURATION_MS,
         action: {
-          label: translateCommon('actions.undo'),
+          label: t('common:actions.undo'),
           onPress: () => setFavorite(line.id, true),
         },
       });
     },
-    [setFavorite, t, translateCommon]
+    [setFavorite, t]
   );
 }

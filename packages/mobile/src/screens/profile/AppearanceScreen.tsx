@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '../../components/common/Card';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { Section } from '../../components/profile/Section';
+import { Section } from '../../components/common/Section';
 import { ThemeOption } from '../../components/profile/ThemeOption';
 import { useApp } from '../../context/AppContext';
 import { spacing, themes } from '../../theme/tokens';

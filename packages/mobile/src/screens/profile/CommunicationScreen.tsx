@@ -7,11 +7,11 @@ import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { Section } from '../../components/common/Section';
 import {
   EMAIL_PREFERENCES,
   PUSH_PREFERENCES,
 } from '../../components/profile/preferenceGroups';
-import { Section } from '../../components/profile/Section';
 import { SwitchRow } from '../../components/profile/SwitchRow';
 import { useCapabilities } from '../../context/AppContext';
 import { usePreferences } from '../../hooks/usePreferences';

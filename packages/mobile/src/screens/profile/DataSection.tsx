@@ -11,12 +11,12 @@ import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
-import { Section } from '../../components/profile/Section';
+import { Section } from '../../components/common/Section';
 import { useAccountActions } from '../../hooks/useAccountActions';
 import { useOpenPrivacyPolicy } from '../../hooks/useOpenPrivacyPolicy';
 import { useUnpaidInvoiceCounts } from '../../hooks/useUnpaidInvoiceCounts';
 import { useUser } from '../../hooks/useUser';
-import { ActionConfirmation } from './ActionConfirmation';
+import { ActionConfirmation } from '../common/ActionConfirmation';
 import { UnsentReportWarning } from './UnsentReportWarning';
 
 function ExportRow(): ReactElement {

@@ -8,11 +8,10 @@ import { Divider } from '../../components/common/Divider';
 import { Text } from '../../components/common/Text';
 import { RadioRow } from '../../components/profile/RadioRow';
 import { filterBoardableStops } from '../../helpers/stopChoices';
-import { joinTexts } from '../../helpers/text';
+import { useLineStops } from '../../hooks/useLines';
 import { useNextStopTimes } from '../../hooks/useNextStopTimes';
-import { useResource } from '../../hooks/useResource';
+import { useStopFormat } from '../../i18n/useStopFormat';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
-import { getLineStopsResource } from '../../services/lines';
 import { spacing } from '../../theme/tokens';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 
@@ -50,7 +49,8 @@ export function LineStopOptions({
   onSelect,
 }: LineStopOptionsProps): ReactElement {
   const { t } = useTranslation('profile');
-  const stops = useResource(getLineStopsResource(line.id, direction));
+  const describeStop = useStopFormat();
+  const stops = useLineStops(line.id, direction);
   const nextTimeByStopId = useNextStopTimes(line.id, direction);
 
   if (!stops.data) {
@@ -70,10 +70,7 @@ export function LineStopOptions({
           <Divider />
           <RadioRow
             title={stop.name}
-            subtitle={joinTexts([
-              stop.street !== stop.name && stop.street,
-              stop.lat === null && t('stops.unmapped'),
-            ])}
+            subtitle={describeStop(stop, undefined, false).address}
             trailing={<NextBusTime time={nextTimeByStopId[stop.id]} />}
             isSelected={stop.id === selectedStopId}
             onPress={() => onSelect(stop)}

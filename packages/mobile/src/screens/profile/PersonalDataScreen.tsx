@@ -8,11 +8,11 @@ import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { Section } from '../../components/common/Section';
 import {
   getPersonalDataValues,
   PersonalDataFields,
 } from '../../components/profile/PersonalDataFields';
-import { Section } from '../../components/profile/Section';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { EditFormLayout } from './EditFormLayout';
 import { UserFormScreen, type UserFormProps } from './UserFormScreen';

@@ -15,10 +15,10 @@ import { showToast } from '../../components/common/Toast';
 import { useAccountActions } from '../../hooks/useAccountActions';
 import { useUser } from '../../hooks/useUser';
 import { spacing } from '../../theme/tokens';
+import { ActionConfirmation } from '../common/ActionConfirmation';
 import { DetailScreen } from '../common/DetailScreen';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 import { StaleBanner } from '../common/StaleBanner';
-import { ActionConfirmation } from './ActionConfirmation';
 import { AccountSection, PreferencesSection } from './ProfileSections';
 import { UnsentReportWarning } from './UnsentReportWarning';
 

@@ -17,12 +17,12 @@ import { Chip } from '../../components/common/Chip';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import {
   EMAIL_PREFERENCES,
   PUSH_PREFERENCES,
 } from '../../components/profile/preferenceGroups';
-import { Section } from '../../components/profile/Section';
 import { useApp } from '../../context/AppContext';
 import { findArchivedStop } from '../../helpers/stopChoices';
 import { capitalizeText, joinTexts } from '../../helpers/text';

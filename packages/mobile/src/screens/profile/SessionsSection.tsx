@@ -6,12 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/RowGroup';
-import { Section } from '../../components/profile/Section';
+import { Section } from '../../components/common/Section';
 import { SessionRow } from '../../components/profile/SessionRow';
 import { useAccountActions } from '../../hooks/useAccountActions';
 import { useSessionList } from '../../hooks/useSessionList';
+import { ActionConfirmation } from '../common/ActionConfirmation';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
-import { ActionConfirmation } from './ActionConfirmation';
 import { UnsentReportWarning } from './UnsentReportWarning';
 
 function SessionItem({ session }: { session: Session }): ReactElement {

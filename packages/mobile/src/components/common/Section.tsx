@@ -1,10 +1,10 @@
-// A titled group of settings, with an optional note below it.
+// A titled group of rows, with an optional note below it.
 
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { SectionHeader } from '../common/SectionHeader';
-import { Text } from '../common/Text';
+import { SectionHeader } from './SectionHeader';
+import { Text } from './Text';
 
 interface SectionProps {
   title?: string;
@@ -15,9 +15,7 @@ interface SectionProps {
 export function Section({ title, note, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      {title !== undefined && (
-        <SectionHeader title={title} style={styles.header} />
-      )}
+      {title !== undefined && <SectionHeader title={title} />}
       {children}
       {note !== undefined && (
         <Text variant="secondary" style={styles.note}>
@@ -30,6 +28,5 @@ export function Section({ title, note, children }: SectionProps): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  header: { marginTop: spacing.xs },
   note: { paddingHorizontal: spacing.xs },
 });
