@@ -33,7 +33,9 @@ export function WrappingRow({
       >
         {children}
       </View>
-      {trailing}
+      {Boolean(trailing) && (
+        <View style={[styles.row, styles.trailing]}>{trailing}</View>
+      )}
     </View>
   );
 }
@@ -48,4 +50,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   content: { flexGrow: 1, flexShrink: 1 },
+  // If `content` were the only flexible item, Yoga would ignore its basis and
+  // never wrap the row.
+  trailing: { flexShrink: 1 },
 });

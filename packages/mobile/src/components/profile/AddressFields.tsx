@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { FormTextField } from '../common/FormTextField';
+import { layoutStyles } from '../common/layoutStyles';
 
 const MIN_FIELD_WIDTH = 135;
 const NUMBER_FIELD_WIDTH = 88;
@@ -17,8 +18,7 @@ export function AddressFields(): ReactElement {
     autoCapitalize: 'words',
     autoCorrect: false,
     style: {
-      flexGrow: 1,
-      flexShrink: 1,
+      ...layoutStyles.wrappingItem,
       flexBasis: MIN_FIELD_WIDTH * fontScale,
     },
   } as const;

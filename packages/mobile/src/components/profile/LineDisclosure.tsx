@@ -10,6 +10,7 @@ import { joinTexts } from '../../helpers/text';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { layoutStyles } from '../common/layoutStyles';
 import { LineBadge } from '../common/LineBadge';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -88,5 +89,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  name: { ...layoutStyles.wrappingItem, flexBasis: 150 },
 });

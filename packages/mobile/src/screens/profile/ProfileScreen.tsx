@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/common/Avatar';
 import { IconTile } from '../../components/common/IconTile';
+import { layoutStyles } from '../../components/common/layoutStyles';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -30,7 +31,12 @@ function ProfileHeader({ user }: { user: User }): ReactElement {
   return (
     <View style={styles.header}>
       <Avatar name={user.name} size={64} />
-      <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+      <View
+        style={[
+          layoutStyles.wrappingItem,
+          { flexBasis: MIN_NAME_WIDTH * fontScale },
+        ]}
+      >
         <Text variant="heading">{user.name}</Text>
         <Text color="secondary">{user.email}</Text>
       </View>
@@ -106,5 +112,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
   },
-  names: { flexGrow: 1, flexShrink: 1 },
 });
