@@ -6,6 +6,7 @@ import { test } from '../../../test/fixtures';
 import { createUniqueEmail, type TestServer } from '../../../test/testServer';
 import { openAuthenticatedSocket } from '../../../test/testSocket';
 import { sendDataExport } from '../../services/account/dataExport';
+import { deleteExpiredRows } from '../../services/cleanup';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -36,7 +37,7 @@ async function queueFailingExport(server: TestServer, { id, api, email }) {
   await api.post('/me/export').expect(204);
   return vi.waitUntil(async () => {
     const { rows } = await sql`
-      select attempts, max_attempts from graphile_worker.jobs
+      select id, attempts, max_attempts from graphile_worker.jobs
       where key like ${`%${id}%`} and last_error is not null
         and locked_at is null
     `.execute(server.context.db);
@@ -81,6 +82,28 @@ describe('data export', () => {
     const job = await queueFailingExport(server, passenger);
     expect(job.attempts).toBeLessThan(job.maxAttempts);
   });
+
+  test.for([
+    { attempts: 24, expectedJobCount: 1 },
+    { attempts: 25, expectedJobCount: 0 },
+  ])(
+    'after $attempts of 25 attempts, cleanup leaves $expectedJobCount jobs',
+    async ({ attempts, expectedJobCount }, { server, passenger }) => {
+      const { db } = server.context;
+      const { id } = await queueFailingExport(server, passenger);
+      await sql`
+        select graphile_worker.reschedule_jobs(
+          ${[id]}, run_at => '2999-01-01', attempts => ${attempts})
+      `.execute(db);
+
+      await deleteExpiredRows(server.context);
+
+      const { rows } = await sql`
+        select from graphile_worker.jobs where id = ${id}
+      `.execute(db);
+      expect(rows).toHaveLength(expectedJobCount);
+    }
+  );
 
   test('the fourth request in an hour is refused', async ({ passenger }) => {
     for (const expectedStatus of [204, 204, 204, 429]) {
@@ -155,14 +178,12 @@ describe('deletion', () => {
       api.post('/me/export'),
       api.put('/me').send({ addressNumber: '1' }),
       api.put('/me/preferences').send({ pushDelay: true }),
-      api
-        .post('/incidents')
-        .send({
-          type: 'delay',
-          severity: 'low',
-          description,
-          lineIds: [line.id],
-        }),
+      api.post('/incidents').send({
+        type: 'delay',
+        severity: 'low',
+        description,
+        lineIds: [line.id],
+      }),
     ]);
 
     expect(responses.filter(response => response.serverError)).toEqual([]);
