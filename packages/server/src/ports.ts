@@ -15,6 +15,7 @@ export interface MailMessage {
 
 export interface Mailer {
   send(message: MailMessage): Promise<void>;
+  close(): void;
 }
 
 export interface GoogleIdentity {

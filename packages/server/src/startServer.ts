@@ -60,7 +60,10 @@ export async function startServer(
     rateLimiter: new RateLimiter(pool, settings.sessionSecret),
   });
 
-  const shutdownSteps: (() => void | Promise<void>)[] = [() => pool.end()];
+  const shutdownSteps: (() => void | Promise<void>)[] = [
+    () => pool.end(),
+    () => dependencies.mailer.close(),
+  ];
   async function stop(): Promise<void> {
     for (const step of shutdownSteps.splice(0).reverse()) await step();
   }

@@ -6,12 +6,17 @@ import type { ServerSettings } from '../config/settings';
 import type { Mailer } from '../ports';
 
 const SMTP_TIMEOUT_MS = 15_000;
+// More than the jobs can occupy, so a sign-in code never queues behind them.
+const MAX_CONNECTION_COUNT = 10;
 
 export function createSmtpMailer(
   settings: Pick<ServerSettings, 'smtpUrl' | 'mailFrom'>
 ): Mailer {
   const isLoopback = isLoopbackUrl(settings.smtpUrl);
   const url = new URL(settings.smtpUrl);
+  // Reusing a connection saves its handshake on each sign-in code and digest.
+  url.searchParams.set('pool', 'true');
+  url.searchParams.set('maxConnections', String(MAX_CONNECTION_COUNT));
   url.searchParams.set('requireTLS', String(!isLoopback));
   // A loopback relay cannot hold a publicly trusted certificate.
   url.searchParams.set('ignoreTLS', String(isLoopback));
@@ -28,5 +33,6 @@ export function createSmtpMailer(
     async send(message) {
       await transport.sendMail(message);
     },
+    close: () => transport.close(),
   };
 }

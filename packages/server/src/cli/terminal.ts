@@ -1,7 +1,7 @@
 // Formats text for a terminal. Control characters are printed as escapes, so
 // that a passenger's text cannot move the cursor or run a terminal command.
 
-import Table from 'cli-table3';
+import { markdownTable } from 'markdown-table';
 
 export interface Terminal {
   stdout: { write(text: string): unknown };
@@ -19,12 +19,10 @@ export function escapeControlCharacters(text: string): string {
 }
 
 export function formatTable(headers: string[], rows: string[][]): string {
-  const table = new Table({
-    head: headers,
-    style: { head: [], border: [], compact: true },
-  });
-  for (const row of rows) table.push(row.map(escapeControlCharacters));
-  return table.toString();
+  const singleLineRows = rows.map(row =>
+    row.map(cell => escapeControlCharacters(cell.replaceAll('\n', ' ')))
+  );
+  return markdownTable([headers, ...singleLineRows]);
 }
 
 /** For `command.addHelpText('after', …)`. */

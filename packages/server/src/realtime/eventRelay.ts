@@ -1,7 +1,7 @@
 // Turns committed changes into socket events.
 
 import type { ServerEvent } from '@vaivem/shared';
-import { findEndedSessionIds } from '../services/auth/sessions';
+import { recordSessionUses } from '../services/auth/sessions';
 import type { Change, ChangedEntity } from '../services/changes';
 import { EVENT_LOADERS } from './eventLoaders';
 import type { Instance } from './instance';
@@ -27,9 +27,9 @@ export function relayChanges({
     // The `reconnected` event triggers another attempt.
     if (!changeFeed.isConnected) return;
     try {
-      closeSessions(
-        await findEndedSessionIds(context, socketHub.listSessionIds())
-      );
+      const sessionIds = socketHub.listSessionIds();
+      const activeIds = await recordSessionUses(context, sessionIds);
+      closeSessions(sessionIds.filter(id => !activeIds.has(id)));
       socketHub.broadcast([RESYNC_EVENT]);
     } catch (error) {
       context.logger.warn({ error }, 'resynchronization failed');

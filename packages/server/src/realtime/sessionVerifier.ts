@@ -1,10 +1,11 @@
 // The one session check, for HTTP and sockets. Results are cached until the
 // change feed reports that the session ended.
 
+import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
 import {
   LAST_USE_PRECISION_MS,
-  recordSessionUse,
+  recordSessionUses,
 } from '../services/auth/sessions';
 import {
   verifySessionToken,
@@ -23,6 +24,14 @@ export class SessionVerifier {
   private readonly checkTimeBySessionId = new LRUCache<string, number>({
     max: MAX_CACHED_SESSION_COUNT,
   });
+  /** The checks of one event loop turn share a query, as after a restart. */
+  private readonly activeSessionLoader = new DataLoader<string, boolean>(
+    async sessionIds => {
+      const activeIds = await recordSessionUses(this.context, sessionIds);
+      return sessionIds.map(id => activeIds.has(id));
+    },
+    { cache: false, batchScheduleFn: setImmediate }
+  );
   private invalidationCount = 0;
 
   constructor(
@@ -60,7 +69,7 @@ export class SessionVerifier {
     now: number
   ): Promise<boolean> {
     const initialInvalidationCount = this.invalidationCount;
-    if (!(await recordSessionUse(this.context, sessionId))) return false;
+    if (!(await this.activeSessionLoader.load(sessionId))) return false;
     // The session may have ended after the row was read.
     if (this.invalidationCount !== initialInvalidationCount) {
       return this.checkSessionRow(sessionId, now);

@@ -346,7 +346,7 @@ describe('ops incident', () => {
       '--line',
       line.code
     );
-    expect(stdout.match(/(?<=^│ )[\da-f]{8}/gm)).toEqual([
+    expect(stdout.match(/(?<=^\| )[\da-f]{8}/gm)).toEqual([
       incident.id.slice(0, 8),
     ]);
   });

@@ -204,7 +204,7 @@ describe('ops invoice', () => {
       email
     );
     expect(stdout).toMatch(
-      /\(no account yet\) │ 2027-01 │ R\$ 1\.024,10 │.*│ open/
+      /\(no account yet\) \| 2027-01 \| R\$ 1\.024,10 \|.*\| open/
     );
   });
 

@@ -79,28 +79,34 @@ export async function renewSession(
   });
 }
 
-/** Updates `lastUsedAt`. Resolves to false when the session has ended. */
-export async function recordSessionUse(
+/** Resolves to those of `sessionIds` that are active, and updates their last use. */
+export async function recordSessionUses(
   { db, clock }: ServiceContext,
-  sessionId: string
-): Promise<boolean> {
+  sessionIds: readonly string[]
+): Promise<Set<string>> {
   const now = getTimestamp(clock);
-  const session = await db
+  const activeSessions = db
     .selectFrom('sessions')
-    .select('lastUsedAt')
-    .where('id', '=', sessionId)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (!session) return false;
+    .select('id')
+    .where('id', '=', matchAny(sessionIds))
+    .where('expiresAt', '>', now);
+  // Skipping locked rows keeps overlapping batches from deadlocking.
+  const outdatedSessions = activeSessions
+    .where('lastUsedAt', '<=', getTimestamp(clock, -LAST_USE_PRECISION_MS))
+    .forNoKeyUpdate()
+    .skipLocked();
 
-  if (session.lastUsedAt <= getTimestamp(clock, -LAST_USE_PRECISION_MS)) {
-    await db
-      .updateTable('sessions')
-      .set({ lastUsedAt: now })
-      .where('id', '=', sessionId)
-      .execute();
-  }
-  return true;
+  const rows = await db
+    .with('updated', query =>
+      query
+        .updateTable('sessions')
+        .set({ lastUsedAt: now })
+        .where('id', 'in', outdatedSessions)
+    )
+    .selectFrom(activeSessions.as('active'))
+    .select('id')
+    .execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** The current session first, then the most recently used. */
@@ -119,19 +125,6 @@ export async function listSessions(
   return rows
     .map(row => ({ ...row, isCurrent: row.id === currentSessionId }))
     .sort((left, right) => Number(right.isCurrent) - Number(left.isCurrent));
-}
-
-export async function findEndedSessionIds(
-  { db }: ServiceContext,
-  sessionIds: string[]
-): Promise<string[]> {
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', matchAny(sessionIds))
-    .execute();
-  const activeIds = new Set(sessions.map(session => session.id));
-  return sessionIds.filter(id => !activeIds.has(id));
 }
 
 /** Ends one session, or all without `sessionId`. Resolves to the count ended. */

@@ -85,10 +85,10 @@ export async function addDayWithoutService(
       .execute();
     const ids = singleTrips.map(trip => trip.id);
     await publishChange(db, { kind: 'trip', ids });
-    const counts = await generateTrips(
-      transaction,
-      lineId ? [lineId] : undefined
-    );
+    const counts = await generateTrips(transaction, {
+      lineIds: lineId ? [lineId] : undefined,
+      serviceDate: date,
+    });
     return { date, lineCode, tripCount: ids.length + counts.removedCount };
   });
 }
@@ -123,10 +123,10 @@ export function removeDayWithoutService(
       .execute();
     const ids = singleTrips.map(trip => trip.id);
     await publishChange(db, { kind: 'trip', ids });
-    const counts = await generateTrips(
-      transaction,
-      lineId ? [lineId] : undefined
-    );
+    const counts = await generateTrips(transaction, {
+      lineIds: lineId ? [lineId] : undefined,
+      serviceDate: date,
+    });
     return { date, lineCode, tripCount: ids.length + counts.addedCount };
   });
 }

@@ -7,16 +7,25 @@ import type { ServiceContext } from '../context';
 import { getOperatorNow } from '../operator/operatorTime';
 import { listServiceDays } from './serviceDays';
 
+export interface GenerationScope {
+  lineIds: readonly string[];
+  /** Undefined covers the whole horizon. */
+  serviceDate: string | undefined;
+}
+
 /** The table exists while `work` runs. `context` must be a transaction. */
 export async function runWithExpectedTrips<Result>(
   context: ServiceContext,
-  lineIds: readonly string[],
+  { lineIds, serviceDate }: GenerationScope,
   work: () => Promise<Result>
 ): Promise<Result> {
   const { db } = context;
   const today = getOperatorNow(context).startOf('day');
   // A delay can carry one of yesterday's trips into today.
   const earliestDeparture = today.minus({ minutes: MAX_DELAY_MINUTES });
+  const days = listServiceDays(context).filter(
+    ({ date }) => !serviceDate || date === serviceDate
+  );
   await sql`
     create temporary table expected_trips as
     select schedules.id as schedule_id, days.date as service_date,
@@ -27,7 +36,7 @@ export async function runWithExpectedTrips<Result>(
     from schedules
     join calendars on calendars.id = calendar_id
     join stop_patterns on stop_patterns.id = stop_pattern_id
-    join json_to_recordset(${JSON.stringify(listServiceDays(context))})
+    join json_to_recordset(${JSON.stringify(days)})
       as days (date date, weekday integer, origin timestamptz)
       on days.date <> all(removed_dates) and (
         days.date = any(added_dates) or (

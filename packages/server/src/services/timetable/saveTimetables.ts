@@ -89,7 +89,8 @@ export async function saveTimetables(
     await publishChange(context.db, { kind: 'timetable' });
   }
   const lineIds = diffs.map(({ next }) => next.id);
-  return generateTrips(context, lineIds, {
+  return generateTrips(context, {
+    lineIds,
     keepsEditedTrips: changedDiffs.length === 0,
   });
 }

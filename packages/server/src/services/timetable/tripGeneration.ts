@@ -9,7 +9,7 @@ import { getTimestamp, type ServiceContext } from '../context';
 import { listLines } from '../lines/lines';
 import { runWithLock } from '../locks';
 import { matchUnstartedTrips } from '../trips/tripQueries';
-import { runWithExpectedTrips } from './expectedTrips';
+import { runWithExpectedTrips, type GenerationScope } from './expectedTrips';
 
 export interface ChangeCounts {
   addedCount: number;
@@ -40,13 +40,23 @@ const DEFAULT_PATTERN_ID = sql`(
   else lines.return_pattern_id end
 )`;
 
+function matchScope({
+  lineIds,
+  serviceDate,
+}: GenerationScope): RawBuilder<boolean> {
+  const isOnDate = serviceDate
+    ? sql`trips.service_date = ${serviceDate}`
+    : sql`true`;
+  return sql`(trips.line_id = any(${lineIds}) and ${isOnDate})`;
+}
+
 /**
  * When one schedule replaces another at the same time, as when a feed renumbers
  * its trips, the stored trip moves to the new schedule and so keeps its id.
  */
 async function reassignTrips(
   { db }: ServiceContext,
-  lineIds: readonly string[]
+  scope: GenerationScope
 ): Promise<void> {
   await sql`
     with unmatched as (
@@ -60,7 +70,7 @@ async function reassignTrips(
       from expected_trips as expected
       full join (
         select * from trips
-        where line_id = any(${lineIds}) and schedule_id is not null
+        where ${matchScope(scope)} and schedule_id is not null
           and scheduled_departure
             > (select min(service_date) - 1 from expected_trips)
       ) as trips on ${IS_SAME_TRIP}
@@ -120,14 +130,14 @@ async function updateScheduledTrips(
 /** Single trips follow their line's default stop list. */
 async function updateSingleTrips(
   { db }: ServiceContext,
-  lineIds: readonly string[],
+  scope: GenerationScope,
   isAlterable: RawBuilder<boolean>
 ): Promise<number> {
   const { numAffectedRows } = await sql`
     update trips
     set stop_pattern_id = ${DEFAULT_PATTERN_ID}, version = trips.version + 1
     from lines
-    where lines.id = line_id and line_id = any(${lineIds})
+    where lines.id = line_id and ${matchScope(scope)}
       and schedule_id is null and ${isAlterable}
       and stop_pattern_id <> ${DEFAULT_PATTERN_ID}
   `.execute(db);
@@ -141,7 +151,7 @@ async function updateSingleTrips(
  */
 async function removeObsoleteTrips(
   { db, clock }: ServiceContext,
-  lineIds: readonly string[],
+  scope: GenerationScope,
   isAlterable: RawBuilder<boolean>
 ): Promise<{ id: string; isListed: boolean }[]> {
   const { rows } = await sql<{ id: string; isListed: boolean }>`
@@ -152,7 +162,7 @@ async function removeObsoleteTrips(
         when scheduled_departure > ${getTimestamp(clock, BOARD_LOOKAHEAD_MS)}
         then ${getTimestamp(clock)}::timestamptz end
     from lines
-    where lines.id = line_id and line_id = any(${lineIds})
+    where lines.id = line_id and ${matchScope(scope)}
       and (not is_removed or (lines.archived_at is not null and cancelled_by is null))
       and ${isAlterable}
       and (schedule_id is not null or ${DEFAULT_PATTERN_ID} is null)
@@ -196,7 +206,7 @@ async function insertMissingTrips({
 
 async function reconcileTrips(
   context: ServiceContext,
-  lineIds: readonly string[],
+  scope: GenerationScope,
   { keepsEditedTrips }: GenerationOptions
 ): Promise<TripCounts> {
   const isUnstarted = matchUnstartedTrips(context.clock);
@@ -204,12 +214,12 @@ async function reconcileTrips(
     ? sql<boolean>`${isUnstarted} and not is_edited`
     : isUnstarted;
 
-  await reassignTrips(context, lineIds);
+  await reassignTrips(context, scope);
   const restoredCount = await restoreReaddedTrips(context);
   const updatedCount =
     (await updateScheduledTrips(context, isAlterable)) +
-    (await updateSingleTrips(context, lineIds, isAlterable));
-  const removedTrips = await removeObsoleteTrips(context, lineIds, isAlterable);
+    (await updateSingleTrips(context, scope, isAlterable));
+  const removedTrips = await removeObsoleteTrips(context, scope, isAlterable);
   const addedCount = restoredCount + (await insertMissingTrips(context));
 
   const cancelledIds = removedTrips
@@ -227,18 +237,24 @@ async function reconcileTrips(
   };
 }
 
-/** Covers every line unless `lineIds` is given. */
+/** Covers every line and service date unless some are given. */
 export function generateTrips(
   context: ServiceContext,
-  lineIds?: readonly string[],
-  options: GenerationOptions = {}
+  {
+    lineIds,
+    serviceDate,
+    ...options
+  }: Partial<GenerationScope> & GenerationOptions = {}
 ): Promise<TripCounts> {
   return runWithLock(context, 'timetable', async transaction => {
     // Compiling these statements takes longer than running them.
     await sql`set local jit = off`.execute(transaction.db);
-    const ids = lineIds ?? (await listLines(transaction)).map(line => line.id);
-    return runWithExpectedTrips(transaction, ids, () =>
-      reconcileTrips(transaction, ids, options)
+    const scope = {
+      lineIds: lineIds ?? (await listLines(transaction)).map(line => line.id),
+      serviceDate,
+    };
+    return runWithExpectedTrips(transaction, scope, () =>
+      reconcileTrips(transaction, scope, options)
     );
   });
 }
@@ -247,5 +263,5 @@ export function generateTrips(
 export async function extendTripHorizon(
   context: ServiceContext
 ): Promise<void> {
-  await generateTrips(context, undefined, { keepsEditedTrips: true });
+  await generateTrips(context, { keepsEditedTrips: true });
 }

@@ -10,13 +10,31 @@ import {
   type Direction,
   type Trip,
 } from '@vaivem/shared';
+import { matchAny } from '../../database/expressions';
 import type { ServiceContext } from '../context';
-import { fetchTrips, selectTrips } from './tripQueries';
+import { fetchTrips, selectTrips, type TripQuery } from './tripQueries';
 
-interface BoardSnapshot {
+export interface BoardSnapshot {
   board: Board;
   /** The next instant at which a trip enters or leaves the window. */
   expiresAt: number;
+}
+
+interface OutdatedSnapshot extends BoardSnapshot {
+  changedTripIds: ReadonlySet<string>;
+}
+
+async function refreshTrips(
+  windowQuery: TripQuery,
+  { board, changedTripIds }: OutdatedSnapshot
+): Promise<Trip[]> {
+  const changedTrips = await fetchTrips(
+    windowQuery.where('trips.id', '=', matchAny([...changedTripIds]))
+  );
+  return [
+    ...board.items.filter(({ id }) => !changedTripIds.has(id)),
+    ...changedTrips,
+  ];
 }
 
 function getExpiryTime(listedTrips: Trip[], enteringTrip?: Trip): number {
@@ -26,9 +44,11 @@ function getExpiryTime(listedTrips: Trip[], enteringTrip?: Trip): number {
   );
 }
 
+/** While `previous` has not expired, only its changed trips are read again. */
 export async function getBoard(
   { db, clock }: ServiceContext,
-  direction: Direction
+  direction: Direction,
+  previous?: OutdatedSnapshot
 ): Promise<BoardSnapshot> {
   const now = clock.now().getTime();
   const windowStart = new Date(now - BOARD_LOOKBACK_MS).toISOString();
@@ -37,13 +57,14 @@ export async function getBoard(
   const trips = selectTrips(db)
     .where('trips.direction', '=', direction)
     .orderBy('boardTime');
+  const windowQuery = trips
+    .where('boardTime', '>=', windowStart)
+    .where('boardTime', '<=', windowEnd);
   const laterTrips = trips.where('boardTime', '>', windowEnd);
   const [windowTrips, [enteringTrip], nextDepartures] = await Promise.all([
-    fetchTrips(
-      trips
-        .where('boardTime', '>=', windowStart)
-        .where('boardTime', '<=', windowEnd)
-    ),
+    previous && now < previous.expiresAt
+      ? refreshTrips(windowQuery, previous)
+      : fetchTrips(windowQuery),
     fetchTrips(laterTrips.limit(1)),
     fetchTrips(
       laterTrips

@@ -20,7 +20,7 @@ interface TripRow extends Omit<Trip, 'status'> {
   isCancelled: boolean;
 }
 
-type TripQuery = SelectQueryBuilder<
+export type TripQuery = SelectQueryBuilder<
   Tables,
   'trips' | 'lines' | 'stopPatterns' | 'stops',
   TripRow
