@@ -90,13 +90,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key
     );
 
+    -- line_id and stop_pattern_id have no foreign key: their targets are never
+    -- deleted, and the checks would take a third of a bulk insert's time.
     create table trips (
       id uuid primary key default gen_random_uuid(),
-      line_id uuid not null references lines,
+      line_id uuid not null,
       direction direction not null,
       schedule_id uuid references schedules,
       service_date date not null,
-      stop_pattern_id uuid not null references stop_patterns,
+      stop_pattern_id uuid not null,
       scheduled_departure timestamptz not null,
       delay_minutes integer not null default 0 check (delay_minutes >= 0),
       progress text not null default 'scheduled' check (progress in

@@ -46,7 +46,9 @@ export class ResourceCache {
         // The first failure must show the banner; `refetchInterval` retries.
         retry: false,
         refetchOnWindowFocus: false,
-        staleTime: STALE_TIME_MS,
+        // A response from the archive missed the events sent since it was stored.
+        staleTime: ({ state }) =>
+          state.dataUpdateCount === 0 ? 0 : STALE_TIME_MS,
       },
     },
   });

@@ -4,7 +4,7 @@ import { getCountdown, type Line, type Trip } from '@vaivem/shared';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClock } from '../../context/ClockContext';
 import { COUNTDOWN_COLORS } from '../../helpers/statusTones';
 import { joinTexts } from '../../helpers/text';
@@ -44,7 +44,7 @@ export const DepartureRow = memo(function DepartureRow({
     useTripFormat();
   const countdown = useClock(now => getCountdown(trip, now));
 
-  const fontScale = PixelRatio.getFontScale();
+  const { fontScale } = useWindowDimensions();
   const isCancelled = countdown.kind === 'cancelled';
   const isDimmed = isCancelled || countdown.kind === 'departed';
   const time = formatTime(trip.estimatedDeparture);

@@ -12,6 +12,7 @@ import {
 } from '../../components/board/DeparturePanel';
 import { useSession } from '../../context/AppContext';
 import { useBoardControls } from '../../hooks/useBoardControls';
+import { useBoardFreshness } from '../../hooks/useBoardFreshness';
 import { useDepartures } from '../../hooks/useDepartures';
 import { useLineById } from '../../hooks/useLines';
 import { usePaneSelection } from '../../hooks/usePaneSelection';
@@ -32,6 +33,7 @@ export function BoardScreen(): ReactElement {
   const { cache } = useSession();
   const [controls, setControls] = useBoardControls();
   const departures = useDepartures(controls);
+  const leastCurrent = useBoardFreshness(controls.direction);
   const lineById = useLineById();
   const pullToRefresh = usePullToRefresh(() => cache.invalidate());
 
@@ -61,7 +63,7 @@ export function BoardScreen(): ReactElement {
     >
       <View style={styles.controls}>
         <BoardControlBar {...controls} onChange={setControls} />
-        <StaleBanner resource={departures.board} />
+        <StaleBanner resource={leastCurrent} />
       </View>
       <DeparturePanel
         key={listKey}
@@ -69,7 +71,7 @@ export function BoardScreen(): ReactElement {
         ref={listRef}
         trips={departures.trips}
         lineById={lineById}
-        freshness={departures.board.freshness}
+        freshness={leastCurrent.freshness}
         selectedTripId={selectedId}
         summary={<BoardSummary {...controls} onTripPress={selectItem} />}
         emptyContent={<EmptyBoard departures={departures} />}

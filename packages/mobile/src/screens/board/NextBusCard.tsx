@@ -12,7 +12,9 @@ import { useClock } from '../../context/ClockContext';
 import { selectNextBus } from '../../helpers/nextBus';
 import { joinTexts } from '../../helpers/text';
 import { useOwnStop, useStopVisits } from '../../hooks/useOwnStop';
+import { useResource } from '../../hooks/useResource';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
+import { getLineScheduleResource } from '../../services/trips';
 import { Alternatives } from '../trips/Alternatives';
 
 interface NextBusCardProps {
@@ -25,8 +27,11 @@ export function NextBusCard({
   stop,
   line,
   onTripPress,
-}: NextBusCardProps): ReactElement | null {
-  const { t } = useTranslation(['board', 'trips', 'lines']);
+}: NextBusCardProps): ReactElement {
+  const { t } = useTranslation(['board', 'trips', 'lines', 'common']);
+  const { failure } = useResource(
+    getLineScheduleResource(line.id, stop.direction)
+  );
   const { formatTimeWithOtherDay } = useTimeFormat();
   const homeDistrict = useOwnStop('outbound')?.district ?? null;
   const visits = useStopVisits(stop);
@@ -34,7 +39,15 @@ export function NextBusCard({
     now => visits && selectNextBus(visits, line.status, now)
   );
 
-  if (!nextBus) return null;
+  if (!nextBus) {
+    return (
+      <NextBusFrame
+        lineCode={line.code}
+        stopName={stop.name}
+        subtitle={t(failure ? 'common:errors.network' : 'common:loading')}
+      />
+    );
+  }
   if (nextBus.kind === 'expected') {
     return (
       <ExpectedBusCard
