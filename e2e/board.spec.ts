@@ -224,3 +224,36 @@ test('at font scale 2 and width 360 a long destination clips nothing', async ({
   );
   expect(overflowingTexts).toEqual([]);
 });
+
+test('a tick that changes no countdown redraws only the clock', async ({
+  app,
+  page,
+  server,
+  passenger,
+}) => {
+  await createTripAt(server, await createTestLine(server), '06:30');
+  await app.open(passenger);
+  await waitForLiveBoard(page);
+  await expect(
+    app.getVisibleText('Star your lines for quick access')
+  ).toBeVisible();
+
+  const changedTestIds = await page.getByTestId('departures').evaluate(
+    list =>
+      new Promise(resolve => {
+        new MutationObserver(records => {
+          const testIds = records.map(
+            ({ target }) => target.parentElement.dataset.testid
+          );
+          if (testIds.includes('panel-clock')) resolve(testIds);
+        }).observe(list, {
+          subtree: true,
+          childList: true,
+          attributes: true,
+          characterData: true,
+        });
+      })
+  );
+
+  expect(changedTestIds).toEqual(['panel-clock']);
+});

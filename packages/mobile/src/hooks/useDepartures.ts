@@ -32,6 +32,19 @@ export interface Departures {
   isConclusive: boolean;
 }
 
+/** The last instant, up to `now`, at which an interval began or was over. */
+function getLastChangeTime(
+  intervals: readonly { start: number; end: number }[],
+  now: number
+): number {
+  let changeTime = 0;
+  for (const { start, end } of intervals) {
+    if (end < now) changeTime = Math.max(changeTime, end + 1);
+    else if (start <= now) changeTime = Math.max(changeTime, start);
+  }
+  return changeTime;
+}
+
 export function useDepartures({
   direction,
   filter,
@@ -60,10 +73,14 @@ export function useDepartures({
       .map(trip => ({ trip, ...getBoardInterval(trip) }));
   }, [data, favoriteLineIds, filter, schedules, updatedAt]);
 
-  const trips = useClock(now =>
-    candidates
-      .filter(({ start, end }) => start <= now && now <= end)
-      .map(({ trip }) => trip)
+  // The list is rebuilt when a trip enters or leaves it, not on every tick.
+  const changeTime = useClock(now => getLastChangeTime(candidates, now));
+  const trips = useMemo(
+    () =>
+      candidates
+        .filter(({ start, end }) => start <= changeTime && changeTime <= end)
+        .map(({ trip }) => trip),
+    [candidates, changeTime]
   );
   const nextDeparture = useClock(
     now =>

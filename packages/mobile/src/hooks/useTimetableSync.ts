@@ -2,7 +2,7 @@
 // passenger will need without a signal.
 
 import { directionSchema } from '@vaivem/shared';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useSession } from '../context/AppContext';
 import { favoritesResource } from '../services/favorites';
 import { applyLineUpdate, getLineStopsResource } from '../services/lines';
@@ -16,21 +16,22 @@ import { useFollowedLineIds } from './useFollowedLineIds';
 import { useResources } from './useResources';
 import { useServerEvent } from './useServerEvent';
 
-const DIRECTIONS = directionSchema.options;
-
 export function useTimetableSync(): void {
   const { cache, socket } = useSession();
   const lineIds = useFollowedLineIds();
   useAutomaticDirection();
 
-  useResources(DIRECTIONS.map(getBoardResource));
+  // Reading these from storage must not delay the first board.
+  const isPrefetching = useDeferredValue(true, false);
+  const directions = isPrefetching ? directionSchema.options : [];
+  useResources(directions.map(getBoardResource));
   useResources(
-    DIRECTIONS.flatMap(direction =>
+    directions.flatMap(direction =>
       lineIds.map(lineId => getLineScheduleResource(lineId, direction))
     )
   );
   useResources(
-    DIRECTIONS.flatMap(direction =>
+    directions.flatMap(direction =>
       lineIds.map(lineId => getLineStopsResource(lineId, direction))
     )
   );

@@ -7,7 +7,7 @@ import {
   SERVER_TIME_HEADER,
 } from '@vaivem/shared';
 import axios, { type AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ApiError, NetworkError } from './apiErrors';
 import type { ServerClock } from './serverClock';
 
@@ -48,21 +48,15 @@ export class ApiClient {
     return this.request({ method: 'GET', path, query }, schema);
   }
 
+  /** For a request whose response body is empty or not needed. */
+  async send(request: ApiRequest): Promise<void> {
+    await this.request(request, z.unknown());
+  }
+
   async request<Result>(
     request: ApiRequest,
     schema: z.ZodType<Result>
   ): Promise<Result> {
-    const result = schema.safeParse(await this.fetchBody(request));
-    if (result.success) return result.data;
-    throw new NetworkError('The response body does not match its schema.');
-  }
-
-  /** For a request whose response body is empty or not needed. */
-  async send(request: ApiRequest): Promise<void> {
-    await this.fetchBody(request);
-  }
-
-  private async fetchBody(request: ApiRequest): Promise<unknown> {
     const url = axios.getUri({
       url: this.apiUrl + request.path,
       params: request.query,
@@ -74,14 +68,14 @@ export class ApiClient {
       'If-None-Match': taggedBody?.etag,
     });
 
-    if (status === 304) return taggedBody?.body;
+    if (status === 304) return taggedBody?.body as Result;
     if (status < 300) {
+      const { success, data: body } = schema.safeParse(data);
+      if (!success)
+        throw new NetworkError('The response body does not match its schema.');
       if (headers.etag)
-        this.taggedBodyByUrl.set(url, {
-          etag: String(headers.etag),
-          body: data,
-        });
-      return data;
+        this.taggedBodyByUrl.set(url, { etag: String(headers.etag), body });
+      return body;
     }
 
     if (status === 401 && token) this.credentials?.onTokenRejected(token);

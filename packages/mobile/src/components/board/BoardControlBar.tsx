@@ -3,12 +3,16 @@
 import type { Direction } from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
+import { layoutStyles } from '../common/layoutStyles';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { DirectionControl } from '../trips/DirectionControl';
 
 const FILTERS = ['favorites', 'all'] as const;
+// Without a basis, Yoga measures each control at full width, as two rows.
+const MIN_DIRECTION_WIDTH = 150;
+const MIN_FILTER_WIDTH = 168;
 
 interface ControlValues {
   direction: Direction;
@@ -25,19 +29,23 @@ export function BoardControlBar({
   onChange,
 }: BoardControlBarProps): ReactElement {
   const { t } = useTranslation('board');
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.bar}>
       <DirectionControl
         value={direction}
         onChange={value => onChange({ direction: value })}
-        style={styles.control}
+        style={[
+          layoutStyles.grow,
+          { flexBasis: MIN_DIRECTION_WIDTH * fontScale },
+        ]}
       />
       <SegmentedControl
         label={t('filter.label')}
         options={FILTERS.map(value => ({ value, label: t(`filter.${value}`) }))}
         value={filter}
         onChange={value => onChange({ filter: value })}
-        style={styles.control}
+        style={[layoutStyles.grow, { flexBasis: MIN_FILTER_WIDTH * fontScale }]}
       />
     </View>
   );
@@ -45,5 +53,4 @@ export function BoardControlBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  control: { flexGrow: 1 },
 });

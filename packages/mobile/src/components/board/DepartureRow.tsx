@@ -1,4 +1,5 @@
-// One trip on the terminal panel. Its parts wrap instead of being clipped.
+// One trip on the terminal panel. Its parts wrap instead of being clipped, and
+// those without the countdown are memoized so that a tick skips them.
 
 import { getCountdown, type Line, type Trip } from '@vaivem/shared';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -11,16 +12,16 @@ import { joinTexts } from '../../helpers/text';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { useTripFormat } from '../../i18n/useTripFormat';
 import { spacing, terminalColors } from '../../theme/tokens';
+import { layoutStyles } from '../common/layoutStyles';
 import { LineBadge } from '../common/LineBadge';
-import { SplitFlap } from '../common/SplitFlap';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { TripStatusChip } from '../trips/TripStatusChip';
 import { WarningLine } from '../trips/WarningLine';
+import { DepartureStatus } from './DepartureStatus';
+import { DepartureTime } from './DepartureTime';
 import { RowHighlight } from './RowHighlight';
 
 const MIN_DETAILS_WIDTH = 170;
-const MIN_ITINERARY_WIDTH = 80;
 
 interface DepartureRowProps {
   trip: Trip;
@@ -76,26 +77,13 @@ export const DepartureRow = memo(function DepartureRow({
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       {isHighlighted && <RowHighlight />}
-      <View style={styles.timeColumn}>
-        <SplitFlap
-          text={time}
-          subjectId={trip.id}
-          isDimmed={isDimmed}
-          isStruckThrough={isCancelled}
-        />
-        <Text
-          variant="monoLabel"
-          color="secondary"
-          style={[styles.caption, styles.direction]}
-        >
-          {direction}
-        </Text>
-        {otherDay && (
-          <Text variant="monoLabel" color="accent" style={styles.caption}>
-            {otherDay}
-          </Text>
-        )}
-      </View>
+      <DepartureTime
+        trip={trip}
+        time={time}
+        direction={direction}
+        otherDay={otherDay}
+        isDimmed={isDimmed}
+      />
 
       <View
         style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
@@ -117,34 +105,7 @@ export const DepartureRow = memo(function DepartureRow({
             {formatCountdown(countdown)}
           </Text>
         </View>
-        <View style={styles.detailLine}>
-          <Text
-            variant="label"
-            font="regular"
-            color="secondary"
-            numberOfLines={2}
-            style={[
-              styles.itinerary,
-              { flexBasis: MIN_ITINERARY_WIDTH * fontScale },
-            ]}
-          >
-            {trip.delayMinutes > 0 && (
-              <>
-                <Text
-                  variant="label"
-                  font="mono"
-                  color="secondary"
-                  style={styles.struckThrough}
-                >
-                  {formatTime(trip.scheduledDeparture)}
-                </Text>
-                {' · '}
-              </>
-            )}
-            {line?.itinerarySummary}
-          </Text>
-          <TripStatusChip trip={trip} />
-        </View>
+        <DepartureStatus trip={trip} itinerary={line?.itinerarySummary} />
         {countdown.kind === 'departed' && !countdown.isConfirmed && (
           <WarningLine
             icon={ClockAlert}
@@ -171,18 +132,8 @@ const styles = StyleSheet.create({
     backgroundColor: terminalColors.selectedRow,
     boxShadow: `inset 3px 0 0 ${terminalColors.accent}`,
   },
-  timeColumn: { gap: 6 },
-  caption: { fontSize: 10, textAlign: 'center', textTransform: 'uppercase' },
-  direction: {
-    paddingVertical: 1,
-    borderWidth: 1,
-    borderColor: terminalColors.outline,
-    borderRadius: 6,
-  },
   details: {
-    flexGrow: 1,
-    flexShrink: 1,
-
+    ...layoutStyles.wrappingItem,
     gap: 7,
     paddingTop: 3,
   },
@@ -195,6 +146,5 @@ const styles = StyleSheet.create({
   },
   destination: { flexShrink: 1, textTransform: 'uppercase' },
   countdown: { marginLeft: 'auto', fontSize: 13 },
-  itinerary: { flexGrow: 1, flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
 });
