@@ -9,7 +9,7 @@ import {
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { ToastHost } from './src/components/common/Toast';
 import { AppProviders } from './src/context/AppProviders';
-import { useAppRuntime } from './src/hooks/useAppRuntime';
+import { useAppRuntime } from './src/hooks/common/useAppRuntime';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Capabilities } from './src/ports/capabilities';
 

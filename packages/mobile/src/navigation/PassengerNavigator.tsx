@@ -2,12 +2,12 @@
 // profile has a name and a phone.
 
 import type { ReactElement } from 'react';
-import { useAccountSync } from '../hooks/useAccountSync';
-import { useAnnouncementSync } from '../hooks/useAnnouncementSync';
-import { useIncidentSync } from '../hooks/useIncidentSync';
-import { useInvoiceSync } from '../hooks/useInvoiceSync';
-import { useTimetableSync } from '../hooks/useTimetableSync';
-import { useUser } from '../hooks/useUser';
+import { useAnnouncementSync } from '../hooks/announcements/useAnnouncementSync';
+import { useInvoiceSync } from '../hooks/finance/useInvoiceSync';
+import { useIncidentSync } from '../hooks/incidents/useIncidentSync';
+import { useAccountSync } from '../hooks/profile/useAccountSync';
+import { useUser } from '../hooks/profile/useUser';
+import { useTimetableSync } from '../hooks/trips/useTimetableSync';
 import { AnnouncementBanner } from '../screens/announcements/AnnouncementBanner';
 import { AnnouncementDetailScreen } from '../screens/announcements/AnnouncementDetailScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';

@@ -14,9 +14,9 @@ import { ResourceCache } from '../../services/resourceCache';
 import { ResponseArchive } from '../../services/responseArchive';
 import { ServerClock } from '../../services/serverClock';
 import { saveReplyDraft } from '../../stores/incidentDrafts';
-import { useAlternatives } from '../useAlternatives';
-import { useStopVisits } from '../useOwnStop';
-import { useUnsentReportCount } from '../useUnsentReportCount';
+import { useUnsentReportCount } from '../incidents/useUnsentReportCount';
+import { useStopVisits } from '../lines/useOwnStop';
+import { useAlternatives } from '../trips/useAlternatives';
 
 jest.mock('../../context/ClockContext', () => ({
   useClock: select => select(Date.now()),

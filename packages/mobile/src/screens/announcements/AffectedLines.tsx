@@ -10,7 +10,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
-import { useLineById } from '../../hooks/useLines';
+import { useLineById } from '../../hooks/lines/useLines';
 
 interface AffectedLinesProps {
   announcement: Announcement;

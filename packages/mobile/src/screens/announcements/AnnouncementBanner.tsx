@@ -7,7 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BannerCard } from '../../components/announcements/BannerCard';
-import { useAnnouncementBanner } from '../../hooks/useAnnouncementBanner';
+import { useAnnouncementBanner } from '../../hooks/announcements/useAnnouncementBanner';
 import { spacing } from '../../theme/tokens';
 
 const SWIPE_DISTANCE = 16;

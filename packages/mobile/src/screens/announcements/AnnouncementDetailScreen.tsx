@@ -7,7 +7,7 @@ import { CategoryTile } from '../../components/announcements/CategoryTile';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Text } from '../../components/common/Text';
-import { useOpenedAnnouncement } from '../../hooks/useOpenedAnnouncement';
+import { useOpenedAnnouncement } from '../../hooks/announcements/useOpenedAnnouncement';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';

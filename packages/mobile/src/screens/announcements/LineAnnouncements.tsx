@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { AnnouncementRow } from '../../components/announcements/AnnouncementRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
-import { useAnnouncementReads } from '../../hooks/useAnnouncementReads';
-import { useLineAnnouncements } from '../../hooks/useLineAnnouncements';
+import { useAnnouncementReads } from '../../hooks/announcements/useAnnouncementReads';
+import { useLineAnnouncements } from '../../hooks/announcements/useLineAnnouncements';
 
 interface LineAnnouncementsProps {
   lineId: string;

@@ -10,7 +10,7 @@ import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { Text } from '../../components/common/Text';
-import { usePushOffer } from '../../hooks/usePushOffer';
+import { usePushOffer } from '../../hooks/announcements/usePushOffer';
 import { shadows, sizes, spacing } from '../../theme/tokens';
 
 // The card does not scroll, so large text leaves no room for the explanation.

@@ -15,11 +15,11 @@ import {
   getPersonalDataValues,
   PersonalDataFields,
 } from '../../components/profile/PersonalDataFields';
-import { useAccountActions } from '../../hooks/useAccountActions';
-import { useAccountSync } from '../../hooks/useAccountSync';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useProfileForm } from '../../hooks/useProfileForm';
-import { useUser } from '../../hooks/useUser';
+import { useAsyncAction } from '../../hooks/common/useAsyncAction';
+import { useAccountActions } from '../../hooks/profile/useAccountActions';
+import { useAccountSync } from '../../hooks/profile/useAccountSync';
+import { useProfileForm } from '../../hooks/profile/useProfileForm';
+import { useUser } from '../../hooks/profile/useUser';
 import { spacing } from '../../theme/tokens';
 
 function ProfileSetupForm({ user }: { user: User }): ReactElement {

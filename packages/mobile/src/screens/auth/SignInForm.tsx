@@ -17,9 +17,9 @@ import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
 import { Text } from '../../components/common/Text';
 import { useApp } from '../../context/AppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useOpenPrivacyPolicy } from '../../hooks/useOpenPrivacyPolicy';
-import { useSignIn, useSignInErrorMessage } from '../../hooks/useSignIn';
+import { useSignIn, useSignInErrorMessage } from '../../hooks/auth/useSignIn';
+import { useAsyncAction } from '../../hooks/common/useAsyncAction';
+import { useOpenPrivacyPolicy } from '../../hooks/common/useOpenPrivacyPolicy';
 import { spacing } from '../../theme/tokens';
 
 function GoogleSection(): ReactElement {

@@ -11,7 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandHero } from '../../components/auth/BrandHero';
 import { useKeyboardScroll } from '../../components/common/keyboard';
-import { useIsTwoPane } from '../../hooks/useIsTwoPane';
+import { useIsTwoPane } from '../../hooks/common/useIsTwoPane';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing, terminalColors } from '../../theme/tokens';
 import { SignInForm } from './SignInForm';

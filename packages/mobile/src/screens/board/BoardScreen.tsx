@@ -11,12 +11,12 @@ import {
   type PanelItem,
 } from '../../components/board/DeparturePanel';
 import { useSession } from '../../context/AppContext';
-import { useBoardControls } from '../../hooks/useBoardControls';
-import { useBoardFreshness } from '../../hooks/useBoardFreshness';
-import { useDepartures } from '../../hooks/useDepartures';
-import { useLineById } from '../../hooks/useLines';
-import { usePaneSelection } from '../../hooks/usePaneSelection';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useBoardControls } from '../../hooks/board/useBoardControls';
+import { useBoardFreshness } from '../../hooks/board/useBoardFreshness';
+import { useDepartures } from '../../hooks/board/useDepartures';
+import { usePaneSelection } from '../../hooks/common/usePaneSelection';
+import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
+import { useLineById } from '../../hooks/lines/useLines';
 import { spacing } from '../../theme/tokens';
 import { StaleBanner } from '../common/StaleBanner';
 import { TabScreen } from '../common/TabScreen';

@@ -13,10 +13,10 @@ import { StarIcon } from '../../components/lines/StarIcon';
 import {
   useFavoriteLineIds,
   useHasNoFavorites,
-} from '../../hooks/useFavorites';
-import { useLines } from '../../hooks/useLines';
-import { useOwnStop } from '../../hooks/useOwnStop';
-import { useUser } from '../../hooks/useUser';
+} from '../../hooks/lines/useFavorites';
+import { useLines } from '../../hooks/lines/useLines';
+import { useOwnStop } from '../../hooks/lines/useOwnStop';
+import { useUser } from '../../hooks/profile/useUser';
 import type { BoardControls } from '../../stores/boardStore';
 import { NextBusCard } from './NextBusCard';
 

@@ -5,9 +5,9 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
-import { useBoardControls } from '../../hooks/useBoardControls';
-import type { Departures } from '../../hooks/useDepartures';
-import { useFavoriteLineIds } from '../../hooks/useFavorites';
+import { useBoardControls } from '../../hooks/board/useBoardControls';
+import type { Departures } from '../../hooks/board/useDepartures';
+import { useFavoriteLineIds } from '../../hooks/lines/useFavorites';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 

@@ -4,8 +4,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { showToast } from '../../components/common/Toast';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useAsyncAction } from '../../hooks/common/useAsyncAction';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 
 interface ActionConfirmationProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,

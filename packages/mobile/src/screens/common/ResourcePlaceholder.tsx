@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { SkeletonList } from '../../components/common/SkeletonList';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import type { ResourceState } from '../../hooks/useResource';
+import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
+import type { ResourceState } from '../../hooks/common/useResource';
 
 interface ResourcePlaceholderProps {
   resource: Pick<ResourceState<unknown>, 'failure' | 'refetch'>;

@@ -8,7 +8,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Notice } from '../../components/common/Notice';
 import { useSpokenMessage } from '../../components/common/useSpokenMessage';
 import { joinTexts } from '../../helpers/text';
-import type { ResourceState } from '../../hooks/useResource';
+import type { ResourceState } from '../../hooks/common/useResource';
 import { useTimeFormat } from '../../i18n/useTimeFormat';
 
 interface StaleBannerProps {

@@ -9,8 +9,8 @@ import { Avatar } from '../../components/common/Avatar';
 import { IconButton } from '../../components/common/IconButton';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
-import { useUnpaidInvoiceCounts } from '../../hooks/useUnpaidInvoiceCounts';
-import { useUser } from '../../hooks/useUser';
+import { useUnpaidInvoiceCounts } from '../../hooks/finance/useUnpaidInvoiceCounts';
+import { useUser } from '../../hooks/profile/useUser';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 

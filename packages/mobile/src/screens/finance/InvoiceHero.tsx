@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/common/Text';
 import { InvoiceCard } from '../../components/finance/InvoiceCard';
-import { useCopyPixCode } from '../../hooks/useCopyPixCode';
+import { useCopyPixCode } from '../../hooks/finance/useCopyPixCode';
 import { spacing } from '../../theme/tokens';
 
 interface InvoiceHeroProps {

@@ -14,8 +14,8 @@ import { useSpokenMessage } from '../../components/common/useSpokenMessage';
 import { SlipLoadingOverlay } from '../../components/finance/SlipLoadingOverlay';
 import { useInvoiceTexts } from '../../components/finance/useInvoiceTexts';
 import { useCapabilities } from '../../context/AppContext';
-import { useCopyPixCode } from '../../hooks/useCopyPixCode';
-import { useSlipLoading } from '../../hooks/useSlipLoading';
+import { useCopyPixCode } from '../../hooks/finance/useCopyPixCode';
+import { useSlipLoading } from '../../hooks/finance/useSlipLoading';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
 interface SlipDocumentProps {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { useInvoice } from '../../hooks/useInvoices';
+import { useInvoice } from '../../hooks/finance/useInvoices';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';

@@ -12,8 +12,8 @@ import { FieldGroup } from '../../components/incidents/FieldGroup';
 import { ReportedTrip } from '../../components/incidents/ReportedTrip';
 import { getReportedTrip } from '../../helpers/incidentReport';
 import { getShortLineName } from '../../helpers/lineNames';
-import { useFollowedLineIds } from '../../hooks/useFollowedLineIds';
-import { useLineById } from '../../hooks/useLines';
+import { useFollowedLineIds } from '../../hooks/lines/useFollowedLineIds';
+import { useLineById } from '../../hooks/lines/useLines';
 import { spacing } from '../../theme/tokens';
 import { LinePickerSheet } from './LinePickerSheet';
 

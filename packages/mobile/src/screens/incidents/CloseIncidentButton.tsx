@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { useCloseIncident } from '../../hooks/useIncident';
+import { useCloseIncident } from '../../hooks/incidents/useIncident';
 import { ActionConfirmation } from '../common/ActionConfirmation';
 
 interface CloseIncidentButtonProps {

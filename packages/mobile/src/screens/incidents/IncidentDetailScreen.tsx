@@ -2,7 +2,7 @@
 
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutbox } from '../../hooks/incidents/useOutbox';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
 import { AcceptedIncidentDetail } from './AcceptedIncidentDetail';

@@ -19,9 +19,9 @@ import {
   type IncidentFilter,
   type ListedIncident,
 } from '../../helpers/incidentList';
-import { useIncidentList } from '../../hooks/useIncidentList';
-import { useOutbox } from '../../hooks/useOutbox';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
+import { useIncidentList } from '../../hooks/incidents/useIncidentList';
+import { useOutbox } from '../../hooks/incidents/useOutbox';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 
 // A new report must push the rows down, not appear above the visible area.

@@ -10,7 +10,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { useToastClearance } from '../../components/common/Toast';
 import type { IncidentFilter } from '../../helpers/incidentList';
 import { joinTexts } from '../../helpers/text';
-import { useIncidentPages } from '../../hooks/useIncidentPages';
+import { useIncidentPages } from '../../hooks/incidents/useIncidentPages';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { StaleBanner } from '../common/StaleBanner';

@@ -11,7 +11,7 @@ import { LineBadge } from '../../components/common/LineBadge';
 import { ListRow } from '../../components/common/ListRow';
 import { SearchField } from '../../components/common/SearchField';
 import { Sheet } from '../../components/common/Sheet';
-import { useLines } from '../../hooks/useLines';
+import { useLines } from '../../hooks/lines/useLines';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 
 interface LineSearchProps {

@@ -17,7 +17,7 @@ import { DiscardReportButton } from '../../components/incidents/DiscardReportBut
 import { NoticeWithAction } from '../../components/incidents/NoticeWithAction';
 import { useIncidentTexts } from '../../components/incidents/useIncidentTexts';
 import type { ReportValues } from '../../helpers/incidentReport';
-import { useReportForm } from '../../hooks/useReportForm';
+import { useReportForm } from '../../hooks/incidents/useReportForm';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
 import {

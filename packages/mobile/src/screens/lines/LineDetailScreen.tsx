@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { useLine } from '../../hooks/useLines';
+import { useLine } from '../../hooks/lines/useLines';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';

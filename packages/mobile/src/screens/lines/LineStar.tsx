@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { StarButton } from '../../components/lines/StarButton';
-import { useFavoriteLineIds } from '../../hooks/useFavorites';
-import { useLineById } from '../../hooks/useLines';
+import { useFavoriteLineIds } from '../../hooks/lines/useFavorites';
+import { useLineById } from '../../hooks/lines/useLines';
 import { useStarChange } from './useStarChange';
 
 interface LineStarProps {

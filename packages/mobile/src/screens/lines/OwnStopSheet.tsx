@@ -3,8 +3,8 @@
 import type { Stop, UpdateUserRequest, User } from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateUser } from '../../hooks/useUpdateUser';
-import { useUser } from '../../hooks/useUser';
+import { useUpdateUser } from '../../hooks/profile/useUpdateUser';
+import { useUser } from '../../hooks/profile/useUser';
 import { ActionConfirmation } from '../common/ActionConfirmation';
 
 function buildStopChange(

@@ -4,7 +4,7 @@ import type { Line } from '@vaivem/shared';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/common/Toast';
-import { useSetFavorite } from '../../hooks/useFavorites';
+import { useSetFavorite } from '../../hooks/lines/useFavorites';
 
 const UNDO_DURATION_MS = 5000;
 

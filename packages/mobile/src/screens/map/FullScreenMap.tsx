@@ -17,8 +17,8 @@ import { StopSheet } from '../../components/map/StopSheet';
 import { useCapabilities } from '../../context/AppContext';
 import { buildMapScene, getStopCoordinate } from '../../helpers/mapScene';
 import { joinTexts } from '../../helpers/text';
-import { useOwnStop } from '../../hooks/useOwnStop';
-import { useUserPosition } from '../../hooks/useUserPosition';
+import { useOwnStop } from '../../hooks/lines/useOwnStop';
+import { useUserPosition } from '../../hooks/map/useUserPosition';
 import type { Coordinate } from '../../ports/location';
 import { sizes, spacing } from '../../theme/tokens';
 

@@ -11,7 +11,7 @@ import {
   findArchivedStop,
   getBoardingFormValues,
 } from '../../helpers/stopChoices';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useProfileForm } from '../../hooks/profile/useProfileForm';
 import { EditFormLayout } from './EditFormLayout';
 import { StopPicker } from './StopPicker';
 import { UserFormScreen, type UserFormProps } from './UserFormScreen';

@@ -14,9 +14,9 @@ import {
 } from '../../components/profile/preferenceGroups';
 import { SwitchRow } from '../../components/profile/SwitchRow';
 import { useCapabilities } from '../../context/AppContext';
-import { usePreferences } from '../../hooks/usePreferences';
-import { usePushPermission } from '../../hooks/usePushPermission';
-import { useUser } from '../../hooks/useUser';
+import { usePushPermission } from '../../hooks/announcements/usePushPermission';
+import { usePreferences } from '../../hooks/profile/usePreferences';
+import { useUser } from '../../hooks/profile/useUser';
 import { DetailScreen } from '../common/DetailScreen';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 import { StaleBanner } from '../common/StaleBanner';

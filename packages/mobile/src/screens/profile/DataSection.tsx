@@ -12,10 +12,10 @@ import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
-import { useAccountActions } from '../../hooks/useAccountActions';
-import { useOpenPrivacyPolicy } from '../../hooks/useOpenPrivacyPolicy';
-import { useUnpaidInvoiceCounts } from '../../hooks/useUnpaidInvoiceCounts';
-import { useUser } from '../../hooks/useUser';
+import { useOpenPrivacyPolicy } from '../../hooks/common/useOpenPrivacyPolicy';
+import { useUnpaidInvoiceCounts } from '../../hooks/finance/useUnpaidInvoiceCounts';
+import { useAccountActions } from '../../hooks/profile/useAccountActions';
+import { useUser } from '../../hooks/profile/useUser';
 import { ActionConfirmation } from '../common/ActionConfirmation';
 import { UnsentReportWarning } from './UnsentReportWarning';
 

@@ -15,7 +15,7 @@ import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { FieldError } from '../../components/common/FieldError';
 import { ScreenFooter } from '../../components/common/ScreenFooter';
 import { showToast } from '../../components/common/Toast';
-import type { ProfileForm } from '../../hooks/useProfileForm';
+import type { ProfileForm } from '../../hooks/profile/useProfileForm';
 
 interface EditFormLayoutProps<
   Values extends FieldValues,

@@ -13,7 +13,7 @@ import {
   getPersonalDataValues,
   PersonalDataFields,
 } from '../../components/profile/PersonalDataFields';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useProfileForm } from '../../hooks/profile/useProfileForm';
 import { EditFormLayout } from './EditFormLayout';
 import { UserFormScreen, type UserFormProps } from './UserFormScreen';
 

@@ -26,10 +26,10 @@ import {
 import { useApp } from '../../context/AppContext';
 import { findArchivedStop } from '../../helpers/stopChoices';
 import { capitalizeText, joinTexts } from '../../helpers/text';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useSessionList } from '../../hooks/useSessionList';
-import { useUnpaidInvoiceCounts } from '../../hooks/useUnpaidInvoiceCounts';
-import { useUser } from '../../hooks/useUser';
+import { useUnpaidInvoiceCounts } from '../../hooks/finance/useUnpaidInvoiceCounts';
+import { usePreferences } from '../../hooks/profile/usePreferences';
+import { useSessionList } from '../../hooks/profile/useSessionList';
+import { useUser } from '../../hooks/profile/useUser';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { useLanguage } from '../../i18n/useLanguage';
 

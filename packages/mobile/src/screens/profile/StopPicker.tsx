@@ -21,8 +21,8 @@ import {
   type RankedLine,
   type StopChoices,
 } from '../../helpers/stopChoices';
-import { useFavoriteLineIds } from '../../hooks/useFavorites';
-import { useLines } from '../../hooks/useLines';
+import { useFavoriteLineIds } from '../../hooks/lines/useFavorites';
+import { useLines } from '../../hooks/lines/useLines';
 import { sizes, spacing } from '../../theme/tokens';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 import { StaleBanner } from '../common/StaleBanner';

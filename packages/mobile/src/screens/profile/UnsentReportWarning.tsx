@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common/Notice';
-import { useUnsentReportCount } from '../../hooks/useUnsentReportCount';
+import { useUnsentReportCount } from '../../hooks/incidents/useUnsentReportCount';
 
 export function UnsentReportWarning(): ReactElement | null {
   const { t } = useTranslation('security');

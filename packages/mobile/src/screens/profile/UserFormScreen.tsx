@@ -3,7 +3,7 @@
 import type { User } from '@vaivem/shared';
 import type { ComponentType, ReactElement } from 'react';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { useUser } from '../../hooks/useUser';
+import { useUser } from '../../hooks/profile/useUser';
 import { DetailScreen } from '../common/DetailScreen';
 import { ResourcePlaceholder } from '../common/ResourcePlaceholder';
 

@@ -8,7 +8,7 @@ import { SkeletonList } from '../../components/common/SkeletonList';
 import { Text } from '../../components/common/Text';
 import { AlternativeRow } from '../../components/trips/AlternativeRow';
 import type { UnavailableRide } from '../../helpers/alternatives';
-import { useAlternatives } from '../../hooks/useAlternatives';
+import { useAlternatives } from '../../hooks/trips/useAlternatives';
 
 interface AlternativesProps {
   ride: UnavailableRide;

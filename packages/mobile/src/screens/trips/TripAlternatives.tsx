@@ -4,7 +4,7 @@ import { getEstimatedTime, type Stop, type Trip } from '@vaivem/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/common/Card';
-import { useOwnStop } from '../../hooks/useOwnStop';
+import { useOwnStop } from '../../hooks/lines/useOwnStop';
 import { spacing } from '../../theme/tokens';
 import { Alternatives } from './Alternatives';
 

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTrip } from '../../hooks/useTrip';
+import { useTrip } from '../../hooks/trips/useTrip';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
 import { LineStar } from '../lines/LineStar';

@@ -1,9 +1,0 @@
-// The signed-in passenger's profile.
-
-import type { User } from '@vaivem/shared';
-import { userResource } from '../services/account';
-import { useResource, type ResourceState } from './useResource';
-
-export function useUser(): ResourceState<User> {
-  return useResource(userResource);
-}
