@@ -32,7 +32,7 @@ describe('ops board', () => {
   }) => {
     await runCommand('trip delay 07 06:30 7');
     const { stdout } = await runCommand('board');
-    expect(stdout.split('\n').slice(3, -2)).toEqual([
+    expect(stdout.split('\n').slice(2, -1)).toEqual([
       '| Fri 05 | 06:30 | 06:37    | 07   | outbound  | Alphaville  | delayed +7 |',
       expect.stringContaining('12:00'),
       expect.stringContaining('12:00'),
