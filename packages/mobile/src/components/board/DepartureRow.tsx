@@ -18,7 +18,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { WarningLine } from '../trips/WarningLine';
 import { DepartureStatus } from './DepartureStatus';
-import { DepartureTime } from './DepartureTime';
+import { TimeColumn } from './TimeColumn';
 import { RowHighlight } from './RowHighlight';
 
 const MIN_DETAILS_WIDTH = 170;
@@ -77,7 +77,7 @@ export const DepartureRow = memo(function DepartureRow({
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       {isHighlighted && <RowHighlight />}
-      <DepartureTime
+      <TimeColumn
         trip={trip}
         time={time}
         direction={direction}

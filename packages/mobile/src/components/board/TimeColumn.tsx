@@ -7,7 +7,7 @@ import { terminalColors } from '../../theme/tokens';
 import { SplitFlap } from '../common/SplitFlap';
 import { Text } from '../common/Text';
 
-interface DepartureTimeProps {
+interface TimeColumnProps {
   trip: Trip;
   time: string;
   direction: string;
@@ -15,13 +15,13 @@ interface DepartureTimeProps {
   isDimmed: boolean;
 }
 
-export const DepartureTime = memo(function DepartureTime({
+export const TimeColumn = memo(function TimeColumn({
   trip,
   time,
   direction,
   otherDay,
   isDimmed,
-}: DepartureTimeProps): ReactElement {
+}: TimeColumnProps): ReactElement {
   return (
     <View style={styles.column}>
       <SplitFlap
