@@ -17,10 +17,11 @@ function findChromium(): string {
     EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(
       Boolean
     );
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(
       'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.'
     );
+  }
   return executablePath;
 }
 

@@ -132,8 +132,9 @@ test.describe('scrolled to row 20', () => {
   async function openScrolledBoard({ app, page, server, passenger }) {
     const line = await createTestLine(server);
     const trips = [await createTripAt(server, line, '05:52')];
-    for (let minute = 10; minute < 50; minute += 1)
+    for (let minute = 10; minute < 50; minute += 1) {
       trips.push(await createTripAt(server, line, `06:${minute}`));
+    }
     await app.open(passenger);
     await waitForLiveBoard(page);
 

@@ -92,8 +92,9 @@ test('a failed load with a corrupt cache offers Retry instead of an empty board'
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage).filter(name =>
       name.startsWith('vaivem/')
-    ))
+    )) {
       localStorage.setItem(key, '{"data":[corrupt');
+    }
   });
   await page.route('**/api/board*', route => route.abort());
   await app.restart();

@@ -129,8 +129,9 @@ test('acceptance check 8: no line and 5 characters give two errors and send noth
 }) => {
   const reportRequests = [];
   page.on('request', request => {
-    if (request.method() === 'POST' && request.url().endsWith('/incidents'))
+    if (request.method() === 'POST' && request.url().endsWith('/incidents')) {
       reportRequests.push(request);
+    }
   });
   await app.open(passenger);
   await openForm(app);

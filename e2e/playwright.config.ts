@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from '../dev/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './support/buildPreview.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -225,8 +225,9 @@ async function runStep(scenario: Scenario, { action, faults }: Step) {
   if (action === 'killDuringRetry') await killDuringRetry(scenario);
   if (action === 'expireSession') await scenario.expireSession();
   if (action === 'advanceClock') await scenario.advanceClock(40 * MINUTE_MS);
-  if (action === 'toggleFullStorage')
+  if (action === 'toggleFullStorage') {
     phone.isStorageFull = !phone.isStorageFull;
+  }
 }
 
 async function findLostReports(scenario: Scenario, reports: QueuedReport[]) {

@@ -25,8 +25,9 @@ export class AppDriver {
       if (
         message.type() === 'error' &&
         !NETWORK_LOG_MESSAGE.test(message.text())
-      )
+      ) {
         this.consoleErrors.push(message.text());
+      }
     });
   }
 
@@ -41,8 +42,9 @@ export class AppDriver {
           if (
             window.parent !== window ||
             localStorage.getItem('vaivem/hasLaunched')
-          )
+          ) {
             return;
+          }
           localStorage.setItem('vaivem/hasLaunched', 'true');
           localStorage.setItem('vaivem/clockOffsetMs', String(offsetMs));
           localStorage.setItem('keychain/token', token);
@@ -148,6 +150,11 @@ export class AppDriver {
       await this.page.emulateMedia({ colorScheme });
       const { violations } = await new AxeBuilder({ page: this.page })
         .setLegacyMode()
+        .options({
+          resultTypes: ['violations'],
+          // The themes differ only in colour.
+          ...(colorScheme === 'dark' && { runOnly: 'color-contrast' }),
+        })
         .analyze();
       expect(
         violations.flatMap(({ id, nodes }) =>
@@ -166,11 +173,12 @@ export class AppDriver {
     await this.page.route('**/api/**', async route => {
       if (this.network === 'online') await route.fallback();
       if (this.network === 'offline') await route.abort('internetdisconnected');
-      if (this.network === 'captivePortal')
+      if (this.network === 'captivePortal') {
         await route.fulfill({
           contentType: 'text/html',
           body: '<h1>Wi-Fi login</h1>',
         });
+      }
     });
     await this.page.routeWebSocket('**/api/ws', async socket => {
       if (this.network === 'silent') return;

@@ -65,8 +65,9 @@ export async function startScenario(server: TestServer, line: TestLine) {
 
     /** Reports incidents of another type from a second device. */
     async consumeReportLimit(count: number) {
-      for (let index = 0; index < count; index++)
+      for (let index = 0; index < count; index++) {
         await createTestIncident(passenger, line);
+      }
     },
 
     async advanceClock(durationMs: number) {

@@ -41,8 +41,9 @@ export function DateTimeInput({
       min={MIN_INPUT_VALUE}
       max={formatInputValue(maximumValue, utcOffsetMinutes)}
       onChange={({ target }) => {
-        if (target.validity.valid)
+        if (target.validity.valid) {
           onChange(target.valueAsNumber - utcOffsetMinutes * MINUTE_MS);
+        }
       }}
       onBlur={({ target }) => {
         target.value = inputValue;

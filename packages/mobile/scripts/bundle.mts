@@ -71,8 +71,9 @@ function checkBundle(bundlePath: string): void {
   const problems = findBundleProblems(
     sources.map(source => path.relative(WORKSPACE_DIRECTORY, source))
   );
-  if (problems.length > 0)
+  if (problems.length > 0) {
     throw new Error(`${bundlePath} ${problems.join('; ')}.`);
+  }
 }
 
 async function compileBytecode(bundlePath: string): Promise<void> {

@@ -14,8 +14,9 @@ export function findBundleProblems(modulePaths: readonly string[]): string[] {
   const reactCopyCount = modulePaths.filter(modulePath =>
     modulePath.endsWith(REACT_ENTRY_PATH)
   ).length;
-  if (reactCopyCount !== 1)
+  if (reactCopyCount !== 1) {
     problems.push(`contains ${reactCopyCount} copies of react, expected 1`);
+  }
 
   return problems;
 }

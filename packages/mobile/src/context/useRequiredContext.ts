@@ -7,7 +7,8 @@ export function useRequiredContext<Value>(
   contextName: string
 ): Value {
   const value = useContext(context);
-  if (value === null)
+  if (value === null) {
     throw new Error(`${contextName} has no provider above this component.`);
+  }
   return value;
 }

@@ -62,13 +62,15 @@ function findBoardingStop(
   ride: UnavailableRide
 ): Stop | undefined {
   const [firstStop] = stops;
-  if (firstStop?.lineId === ride.lineId)
+  if (firstStop?.lineId === ride.lineId) {
     return stops.find(stop => stop.id === ride.boardingStopId);
+  }
 
   const isInHomeDistrict = (stop: Stop): boolean =>
     isSameDistrict(stop.district, ride.homeDistrict);
-  if (ride.direction === 'outbound')
+  if (ride.direction === 'outbound') {
     return stops.slice(0, -1).find(isInHomeDistrict);
+  }
   return stops.slice(1).some(isInHomeDistrict) ? firstStop : undefined;
 }
 

@@ -54,13 +54,14 @@ export function listStopVisits(
         [];
       stopsByPatternId.set(trip.stopPatternId, stops);
       const stop = findStop(stops);
-      if (stop)
+      if (stop) {
         visits.push({
           trip,
           stops,
           stop,
           estimatedTime: getEstimatedTime(trip, stop.offsetMinutes),
         });
+      }
     }
   }
   return visits.sort((left, right) => left.estimatedTime - right.estimatedTime);

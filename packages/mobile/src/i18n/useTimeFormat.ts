@@ -58,8 +58,9 @@ export function useTimeFormat(): TimeFormat {
       if (dayDifference === -1) return t('days.yesterday');
 
       const day = toWallClock(instant);
-      if (dayDifference > 0 && dayDifference < DAYS_PER_WEEK)
+      if (dayDifference > 0 && dayDifference < DAYS_PER_WEEK) {
         return day.format('dddd');
+      }
       return day.format(day.year() === today.year() ? 'D MMM' : 'D MMM YYYY');
     }
     const formatDay = (instant: Instant): string =>

@@ -38,8 +38,9 @@ export function useTripFormat(): TripFormat {
 
   return {
     formatCountdown(countdown) {
-      if (countdown.kind !== 'upcoming')
+      if (countdown.kind !== 'upcoming') {
         return t(`countdown.${countdown.kind}`);
+      }
       const { hours, minutes } = splitMinutes(countdown.minutes);
       if (hours === 0) return t('countdown.minutes', { minutes });
       return t('countdown.hours', {
@@ -50,11 +51,12 @@ export function useTripFormat(): TripFormat {
     speakCountdown(countdown) {
       if (countdown.kind === 'cancelled') return null;
       if (countdown.kind === 'boarding') return t('countdown.boarding');
-      if (countdown.kind === 'departed')
+      if (countdown.kind === 'departed') {
         return joinTexts(
           [t('countdown.departed'), !countdown.isConfirmed && t('unconfirmed')],
           ', '
         );
+      }
 
       const { hours, minutes } = splitMinutes(countdown.minutes);
       if (hours === 0) return t('countdown.spokenMinutes', { count: minutes });

@@ -26,7 +26,8 @@ async function requestIdToken(): Promise<string | null> {
   await GoogleSignin.signOut();
 
   const { idToken } = response.data;
-  if (!idToken)
+  if (!idToken) {
     throw new Error('Google returned no ID token; check GOOGLE_WEB_CLIENT_ID.');
+  }
   return idToken;
 }

@@ -71,17 +71,20 @@ export class ApiClient {
     if (status === 304) return taggedBody?.body as Result;
     if (status < 300) {
       const { success, data: body } = schema.safeParse(data);
-      if (!success)
+      if (!success) {
         throw new NetworkError('The response body does not match its schema.');
-      if (headers.etag)
+      }
+      if (headers.etag) {
         this.taggedBodyByUrl.set(url, { etag: String(headers.etag), body });
+      }
       return body;
     }
 
     if (status === 401 && token) this.credentials?.onTokenRejected(token);
     const errorBody = errorResponseSchema.safeParse(data);
-    if (!errorBody.success)
+    if (!errorBody.success) {
       throw new NetworkError(`HTTP ${status} has no error body.`);
+    }
     const retryAfterMs = Number(headers['retry-after']) * SECOND_MS || null;
     throw new ApiError(status, errorBody.data, retryAfterMs);
   }
@@ -109,10 +112,11 @@ export class ApiClient {
 
     // A captive portal or a proxy can answer with any status, 401 included.
     const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
-    if (!serverTime)
+    if (!serverTime) {
       throw new NetworkError(
         `The response has no ${SERVER_TIME_HEADER} header.`
       );
+    }
     this.clock.synchronize(serverTime, requestTime);
     return response;
   }

@@ -31,14 +31,16 @@ export class ResponseArchive {
   }
 
   scheduleWrite(key: string, response: ArchivedResponse): void {
-    if (this.pendingWrites.size === 0)
+    if (this.pendingWrites.size === 0) {
       setTimeout(() => this.flushWrites(), WRITE_DELAY_MS);
+    }
     this.pendingWrites.set(KEY_PREFIX + key, response);
   }
 
   flushWrites(): void {
-    for (const [key, response] of this.pendingWrites)
+    for (const [key, response] of this.pendingWrites) {
       void this.storage.writeValue(key, response);
+    }
     this.pendingWrites.clear();
   }
 

@@ -135,16 +135,18 @@ export function findKnownTrip(
 function patchTripStopResources(cache: ResourceCache, trip: Trip): void {
   const scheduleKey = getLineScheduleResource(trip.lineId, trip.direction).key;
   cache.patchData<LineSchedule>(scheduleKey, schedule => {
-    if (findTripStops(schedule, trip))
+    if (findTripStops(schedule, trip)) {
       return { ...schedule, trips: upsertById(schedule.trips, [trip]) };
+    }
     void cache.invalidate(scheduleKey);
     return schedule;
   });
 
   const detailKey = getTripResource(trip.id).key;
   cache.patchData<TripDetail>(detailKey, detail => {
-    if (detail.stopPatternId === trip.stopPatternId)
+    if (detail.stopPatternId === trip.stopPatternId) {
       return { ...detail, ...trip };
+    }
     void cache.invalidate(detailKey);
     return detail;
   });
@@ -160,8 +162,9 @@ export function applyTripUpdates(
     const updates = trips.filter(trip => trip.direction === direction);
     const boardKey = getBoardResource(direction).key;
     cache.patchData<Board>(boardKey, board => {
-      if (updates.some(trip => trip.id === board.nextDeparture?.id))
+      if (updates.some(trip => trip.id === board.nextDeparture?.id)) {
         void cache.invalidate(boardKey);
+      }
       return { ...board, items: upsertById(board.items, updates) };
     });
   }

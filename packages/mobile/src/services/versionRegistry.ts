@@ -12,8 +12,9 @@ export class VersionRegistry {
   /** Records `entity`, and returns it with the fields of any newer version. */
   resolveLatest<Entity extends Versioned>(entity: Entity): Entity {
     const knownEntity = this.entityById.get(entity.id);
-    if (knownEntity && knownEntity.version > entity.version)
+    if (knownEntity && knownEntity.version > entity.version) {
       return { ...entity, ...knownEntity };
+    }
     this.entityById.set(entity.id, entity);
     return entity;
   }

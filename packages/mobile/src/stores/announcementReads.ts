@@ -58,8 +58,9 @@ class AnnouncementReads {
   }
 
   markRead({ id, sequence }: Announcement): void {
-    if (isAnnouncementRead({ sequence }, this.state.getState().readState))
+    if (isAnnouncementRead({ sequence }, this.state.getState().readState)) {
       return;
+    }
     this.extendReadState(
       { latestSequence: sequence, readSequences: [sequence] },
       [id]

@@ -53,14 +53,16 @@ function createFavoritesStore(session: PassengerSession): FavoritesStore {
 
     const { [lineId]: latestChange, ...otherChanges } =
       pendingChanges.getState();
-    if (latestChange === isFavorite)
+    if (latestChange === isFavorite) {
       pendingChanges.setState(otherChanges, true);
+    }
   }
 
   const requestSync = startSyncTask(session, async () => {
     const changes = Object.entries(pendingChanges.getState());
-    for (const [lineId, isFavorite] of changes)
+    for (const [lineId, isFavorite] of changes) {
       await sendChange(lineId, isFavorite);
+    }
     if (changes.length > 0) void cache.invalidate(favoritesResource.key);
   });
 

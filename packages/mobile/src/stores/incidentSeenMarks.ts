@@ -28,8 +28,9 @@ export const getSeenMarks = scopeToSession(session => {
     }
     const { [id]: latestVersion, ...otherVersions } =
       pendingVersions.getState();
-    if (latestVersion === version)
+    if (latestVersion === version) {
       pendingVersions.setState(otherVersions, true);
+    }
   }
 
   const flushMarks = startSyncTask(session, async () => {

@@ -29,6 +29,10 @@ export async function refreshOperator(
 ): Promise<void> {
   const operator = await api.get('/operator', operatorSchema).catch(() => null);
   // An equal value would still redraw every time on screen.
-  if (operator && JSON.stringify(operator) !== JSON.stringify(store.getState()))
+  if (
+    operator &&
+    JSON.stringify(operator) !== JSON.stringify(store.getState())
+  ) {
     store.setState(operator);
+  }
 }

@@ -86,9 +86,9 @@ class Outbox {
 
     // Undoes the failed write in the storage's in-memory copy.
     const previousReport = this.findReport(report.id);
-    if (previousReport)
+    if (previousReport) {
       await this.storage.writeValue(report.id, previousReport);
-    else await this.storage.removeValues([report.id]);
+    } else await this.storage.removeValues([report.id]);
 
     return this.deliverReport(report).then(
       () => true,

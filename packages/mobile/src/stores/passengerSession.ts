@@ -50,8 +50,9 @@ export function startPassengerSession(
 
   // Events sent while the socket was down are never replayed.
   socket.subscribe(events => {
-    if (events.some(({ type }) => type === 'ready' || type === 'resync'))
+    if (events.some(({ type }) => type === 'ready' || type === 'resync')) {
       refetchResources();
+    }
   });
 
   const unsubscribeFromDevice = app.deviceStore.subscribe(

@@ -51,9 +51,9 @@ export class SessionManager {
   async restoreSession(): Promise<void> {
     const token = await this.readStoredToken().catch(this.reportError);
     if (!token) return;
-    if (token.expiresAt <= this.app.clock.now())
+    if (token.expiresAt <= this.app.clock.now()) {
       await this.endSession({ hasExpired: true });
-    else this.state.setState({ session: this.startSession(token) });
+    } else this.state.setState({ session: this.startSession(token) });
   }
 
   async signIn({ token, user }: AuthResponse): Promise<void> {

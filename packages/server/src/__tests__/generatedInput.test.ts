@@ -69,11 +69,13 @@ function createConformingValue(schema, knownValues) {
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if (schema.format === 'date') return date;
   if (schema.format === 'date-time') return instant;
-  if (schema.format === 'email')
+  if (schema.format === 'email') {
     return fc.nat().map(number => `user${number}@example.com`);
+  }
   if (schema.format === 'uuid') return fc.constantFrom(...knownValues.ids);
-  if (schema.items)
+  if (schema.items) {
     return fc.array(createValue(schema.items, knownValues), { maxLength: 3 });
+  }
   if (schema.properties) {
     const entries = Object.entries(schema.properties).map(
       ([name, property]) => [name, createValue(property, knownValues, name)]
@@ -85,8 +87,9 @@ function createConformingValue(schema, knownValues) {
 
   const [type] = [schema.type].flat();
   if (type === 'boolean') return fc.boolean();
-  if (type === 'integer' || type === 'number')
+  if (type === 'integer' || type === 'number') {
     return fc.oneof(fc.nat(10), edgeCaseNumber);
+  }
   return fc.string({ unit: 'grapheme', minLength: schema.minLength });
 }
 
@@ -109,9 +112,9 @@ function buildUrl(path, parameters, values) {
       typeof values[index] === 'string'
         ? values[index].toWellFormed()
         : JSON.stringify(values[index]);
-    if (parameter.in === 'path')
+    if (parameter.in === 'path') {
       path = path.replace(`{${parameter.name}}`, encodeURIComponent(value));
-    else if (value !== undefined) query.set(parameter.name, value);
+    } else if (value !== undefined) query.set(parameter.name, value);
   });
   return `${path}?${query}`;
 }
@@ -158,7 +161,7 @@ test.for(operations)(
         bodies,
         async (values, body) => {
           const request = client[method](buildUrl(path, parameters, values));
-          if (mediaType)
+          if (mediaType) {
             request
               .type(mediaType)
               .send(
@@ -166,6 +169,7 @@ test.for(operations)(
                   ? JSON.stringify(body)
                   : { ...body }
               );
+          }
           const response = await request;
 
           expect(response.status).toBeLessThan(500);

@@ -64,8 +64,9 @@ test('a revocation on one holds on the other', async ({
 test('a rate limit reached on one holds on the other', async ({ server }) => {
   const other = await startSecondInstance(server);
   const email = createUniqueEmail();
-  for (let count = 0; count < 5; count += 1)
+  for (let count = 0; count < 5; count += 1) {
     await server.anonymous.post('/auth/email').send({ email }).expect(202);
+  }
 
   await other.anonymous.post('/auth/email').send({ email }).expect(429);
 });

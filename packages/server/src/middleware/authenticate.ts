@@ -26,8 +26,9 @@ export async function authenticatePassenger(
   const session = await instance.sessionVerifier.verifyToken(
     getBearerToken(request)
   );
-  if (!session)
+  if (!session) {
     throw new UnauthorizedError('The session is invalid or has ended.');
+  }
   return session;
 }
 
@@ -40,7 +41,8 @@ export async function authenticateStaff(
     instance.context,
     getBearerToken(request)
   );
-  if (keyName === null)
+  if (keyName === null) {
     throw new UnauthorizedError('The staff key is invalid or revoked.');
+  }
   return keyName;
 }

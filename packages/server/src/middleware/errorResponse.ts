@@ -55,8 +55,9 @@ export function sendError(
   const body: ErrorResponse = {
     error: { code, message, fields: options.fields },
   };
-  if (options.retryAfterSeconds)
+  if (options.retryAfterSeconds) {
     response.setHeader('retry-after', options.retryAfterSeconds);
+  }
   if (status === 401) response.setHeader('www-authenticate', 'Bearer');
   response.statusCode = status;
   response.setHeader('content-type', 'application/json; charset=utf-8');

@@ -45,8 +45,9 @@ export function relayChanges({
       entity
     ](context, ids);
     socketHub.broadcast(publicEvents);
-    for (const { userId, event } of privateEvents)
+    for (const { userId, event } of privateEvents) {
       socketHub.sendToUser(userId, event);
+    }
   }
 
   async function sendPendingEvents(): Promise<void> {

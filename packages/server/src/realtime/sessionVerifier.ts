@@ -74,8 +74,9 @@ export class SessionVerifier {
     if (this.invalidationCount !== initialInvalidationCount) {
       return this.checkSessionRow(sessionId, now);
     }
-    if (this.changeFeed.isConnected)
+    if (this.changeFeed.isConnected) {
       this.checkTimeBySessionId.set(sessionId, now);
+    }
     return true;
   }
 

@@ -41,8 +41,9 @@ export class SocketHub {
 
   closeSessions(hasEnded: (session: SessionClaims) => boolean): void {
     for (const [socket, session] of this.sessionBySocket) {
-      if (hasEnded(session))
+      if (hasEnded(session)) {
         socket.close(UNAUTHORIZED_CLOSE_CODE, 'The session has ended.');
+      }
     }
   }
 

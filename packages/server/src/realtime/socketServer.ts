@@ -53,8 +53,9 @@ async function authenticateSocket(
 function acceptSocket(instance: Instance, socket: ClientSocket): void {
   const countFrame = (): void => {
     socket.recentFrameCount += 1;
-    if (socket.recentFrameCount > MAX_FRAMES_PER_LIVENESS_INTERVAL)
+    if (socket.recentFrameCount > MAX_FRAMES_PER_LIVENESS_INTERVAL) {
       socket.terminate();
+    }
   };
   socket
     .on('message', countFrame)
@@ -128,7 +129,8 @@ export function attachSocketServer(
     clearInterval(heartbeatTimer);
     clearInterval(livenessTimer);
     server.close();
-    for (const socket of server.clients)
+    for (const socket of server.clients) {
       socket.close(SERVICE_RESTART_CLOSE_CODE);
+    }
   };
 }

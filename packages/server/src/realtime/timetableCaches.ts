@@ -25,14 +25,16 @@ export function createBoardCache(
   }
   changeFeed.on('disconnected', discardLastLoad);
   changeFeed.on('change', change => {
-    if (change.kind === 'trip')
+    if (change.kind === 'trip') {
       change.ids.forEach(id => changedTripIds.add(id));
+    }
     if (
       change.kind === 'line' ||
       change.kind === 'timetable' ||
       changedTripIds.size > MAX_CHANGED_TRIP_COUNT
-    )
+    ) {
       discardLastLoad();
+    }
   });
 
   async function loadSnapshot(

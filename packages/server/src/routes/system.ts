@@ -15,8 +15,9 @@ export const systemRoutes: Route[] = [
     handle({ instance }) {
       // The change feed queries PostgreSQL every second, so this open route
       // needs no query of its own.
-      if (!instance.changeFeed.isConnected)
+      if (!instance.changeFeed.isConnected) {
         throw new UnavailableError('The database is unavailable.');
+      }
       return { status: 'ok' };
     },
   }),

@@ -91,6 +91,7 @@ export function ExpectedBusCard({
         countdown={
           <Text
             variant="heading"
+            maxFontSizeMultiplier={1.5}
             color={countdown.kind === 'boarding' ? 'good' : 'text'}
             style={
               countdownText.length <= MAX_LARGE_COUNTDOWN_LENGTH

@@ -6,6 +6,8 @@ import { lineBadgeColors, radii, sizes, spacing } from '../../theme/tokens';
 import { Text } from './Text';
 
 const MAX_FULL_SIZE_CODE_LENGTH = 6;
+// The "804" of a feed's code "804-Aldeota".
+const NUMBER_BEFORE_NAME = /^\w{0,2}\d\w{0,3}(?=[-\s]+\D{4})/;
 
 interface LineBadgeProps {
   code: string;
@@ -15,8 +17,9 @@ interface LineBadgeProps {
 function getBadgeColor(code: string): string {
   const { backgrounds } = lineBadgeColors;
   let hash = 0;
-  for (const character of code)
+  for (const character of code) {
     hash = ((hash + character.charCodeAt(0)) * 131) % 401;
+  }
   return backgrounds[hash % backgrounds.length] ?? backgrounds[0];
 }
 
@@ -24,7 +27,10 @@ export function LineBadge({
   code,
   size = 'small',
 }: LineBadgeProps): ReactElement {
-  const isLongCode = code.length > MAX_FULL_SIZE_CODE_LENGTH;
+  // The large badge stands beside the line's name, which says the rest.
+  const label =
+    (size === 'large' && NUMBER_BEFORE_NAME.exec(code)?.[0]) || code;
+  const isLongCode = label.length > MAX_FULL_SIZE_CODE_LENGTH;
   return (
     <View
       style={[
@@ -34,7 +40,7 @@ export function LineBadge({
       ]}
     >
       <Text variant="mono" style={[styles.code, isLongCode && styles.longCode]}>
-        {code}
+        {label}
       </Text>
     </View>
   );

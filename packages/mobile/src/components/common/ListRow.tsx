@@ -44,12 +44,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View {...viewProps} style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable {...viewProps} onPress={onPress} style={styles.row}>
       {content}

@@ -66,8 +66,9 @@ function getEntryTitle(
 }
 
 function getEntryTone(entry: IncidentTimelineEntry): Tone {
-  if (entry.kind === 'state_change')
+  if (entry.kind === 'state_change') {
     return STATUS_APPEARANCES[entry.state].tone;
+  }
   return entry.authorRole === 'operator' ? 'good' : 'accent';
 }
 

@@ -26,8 +26,9 @@ function buildItems(
   const otherLines = lines.filter(line => !favoriteLineIds.has(line.id));
   const items: LineListItem[] = [];
   if (favoriteLines.length > 0) items.push('favorites', ...favoriteLines);
-  if (otherLines.length > 0)
+  if (otherLines.length > 0) {
     items.push(favoriteLineIds.size > 0 ? 'others' : 'all', ...otherLines);
+  }
   return items;
 }
 
@@ -35,8 +36,9 @@ function RowSeparator({
   leadingItem,
   trailingItem,
 }: Record<'leadingItem' | 'trailingItem', LineListItem>): ReactElement | null {
-  if (typeof leadingItem === 'string' || typeof trailingItem === 'string')
+  if (typeof leadingItem === 'string' || typeof trailingItem === 'string') {
     return null;
+  }
   return (
     <View style={layoutStyles.gutter}>
       <Divider />

@@ -31,10 +31,11 @@ export function StarButton({
   }));
 
   function toggleStar(): void {
-    if (!isStarred)
+    if (!isStarred) {
       scale.set(
         withSequence(withTiming(1.4, { duration: 110 }), withSpring(1))
       );
+    }
     onChange(!isStarred);
   }
 

@@ -46,8 +46,9 @@ export function StopTimeline({
       stops.find(stop => stop.id === ownStopId) ??
       stops[trip?.lastStopSequence ?? 0];
     // A cancelled trip opens at its alternatives, which are above the stops.
-    if (initialStop?.sequence !== 1 && trip?.status !== 'cancelled')
+    if (initialStop?.sequence !== 1 && trip?.status !== 'cancelled') {
       revealStop(initialStop?.id, false);
+    }
   }
 
   const revealSelectedStop = useEffectEvent((stopId: string | undefined) =>

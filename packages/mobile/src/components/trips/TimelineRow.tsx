@@ -94,12 +94,13 @@ export const TimelineRow = memo(function TimelineRow({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View {...rowProps} accessible role="group">
         {content}
       </View>
     );
+  }
   return (
     <Touchable
       {...rowProps}

@@ -44,8 +44,9 @@ function usePushArrivals(): void {
     return app.capabilities.push?.onMessage(
       ({ announcementId: id, title, body }) => {
         getBannerStore(session).showBanner({ id, title, body });
-        if (!findCachedAnnouncement(cache, id))
+        if (!findCachedAnnouncement(cache, id)) {
           void refetchAnnouncements(cache);
+        }
       }
     );
   }, [session, permission]);
@@ -62,8 +63,9 @@ function useRefetchArrivals(): void {
     getAnnouncementReads(session).recordPublication(unreadNewest);
     const ageMs =
       session.app.clock.now() - Date.parse(unreadNewest.publishedAt);
-    if (ageMs <= MAX_BANNER_AGE_MS)
+    if (ageMs <= MAX_BANNER_AGE_MS) {
       getBannerStore(session).showBanner(unreadNewest);
+    }
   }, [session, unreadNewest]);
 }
 

@@ -21,8 +21,9 @@ function observeDevice({ capabilities, deviceStore }: AppRuntime): Unsubscribe {
   function setForeground(isForeground: boolean): void {
     // Pauses polling while the app is hidden.
     focusManager.setFocused(isForeground);
-    if (isForeground !== deviceStore.getState().isForeground)
+    if (isForeground !== deviceStore.getState().isForeground) {
       deviceStore.setState({ isForeground });
+    }
   }
 
   setForeground(AppState.currentState !== 'background');
@@ -31,8 +32,9 @@ function observeDevice({ capabilities, deviceStore }: AppRuntime): Unsubscribe {
   );
   const unsubscribeFromConnectivity = capabilities.connectivity.subscribe(
     isConnected => {
-      if (isConnected !== deviceStore.getState().isConnected)
+      if (isConnected !== deviceStore.getState().isConnected) {
         deviceStore.setState({ isConnected });
+      }
     }
   );
 

@@ -11,8 +11,9 @@ export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return error => {
     if (error instanceof NetworkError) return t('errors.network');
-    if (error instanceof ApiError && error.status === 429)
+    if (error instanceof ApiError && error.status === 429) {
       return t('errors.rateLimited');
+    }
     return isPermanentError(error) ? error.message : t('errors.unexpected');
   };
 }

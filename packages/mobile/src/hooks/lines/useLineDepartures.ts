@@ -31,8 +31,9 @@ function isRunning(visit: StopVisit, now: number): boolean {
     isUpcoming(visit, now) ||
     trip.status === 'cancelled' ||
     trip.status === 'completed'
-  )
+  ) {
     return false;
+  }
   return (
     now <=
     getEstimatedTime(trip, stops.at(-1)?.offsetMinutes) + STOP_GRACE_PERIOD_MS

@@ -27,8 +27,9 @@ export function useNextStopTimes(
     )) {
       for (const stop of stops.filter(({ id }) => !(id in timeByStopId))) {
         const estimatedTime = getEstimatedTime(trip, stop.offsetMinutes);
-        if (isBoardable({ trip, stops, stop, estimatedTime }, now))
+        if (isBoardable({ trip, stops, stop, estimatedTime }, now)) {
           timeByStopId[stop.id] = estimatedTime;
+        }
       }
     }
     return timeByStopId;

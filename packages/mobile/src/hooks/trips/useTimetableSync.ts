@@ -52,7 +52,11 @@ export function useTimetableSync(): void {
 
   useServerEvent(event => {
     if (event.type === 'line.updated') applyLineUpdate(cache, event.data);
-    if (event.type === 'account.updated' && event.data.resource === 'favorites')
+    if (
+      event.type === 'account.updated' &&
+      event.data.resource === 'favorites'
+    ) {
       void cache.invalidate(favoritesResource.key);
+    }
   });
 }

@@ -127,8 +127,9 @@ describe('connectivity', () => {
     const reports: boolean[] = [];
     createConnectivity(API_URL).subscribe(report => reports.push(report));
     const [emitState] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
-    for (const [isConnected, isInternetReachable] of states)
+    for (const [isConnected, isInternetReachable] of states) {
       emitState({ isConnected, isInternetReachable } as NetInfoState);
+    }
     return reports;
   }
 

@@ -22,8 +22,9 @@ export function AffectedLines({
   const { t } = useTranslation(['announcements', 'common']);
   const navigation = useNavigation();
   const lineById = useLineById();
-  if (lineIds.length === 0)
+  if (lineIds.length === 0) {
     return <Notice icon={Route} message={t('detail.allLines')} />;
+  }
 
   // `line` is missing when it is archived, or while the lines have not loaded.
   const entries = lineIds

@@ -64,8 +64,9 @@ export const BoardSummary = memo(function BoardSummary({
       !ownStop ||
       !line ||
       (filter === 'favorites' && !favoriteLineIds.has(line.id))
-    )
+    ) {
       return null;
+    }
     return <NextBusCard stop={ownStop} line={line} onTripPress={onTripPress} />;
   }
 

@@ -21,8 +21,9 @@ export function ResourcePlaceholder({
   const { t } = useTranslation();
   const { refreshing, onRefresh } = usePullToRefresh(resource.refetch);
 
-  if (resource.failure === null)
+  if (resource.failure === null) {
     return <SkeletonList rowCount={skeletonRowCount} />;
+  }
   if (resource.failure === 'notFound') {
     return (
       <EmptyState

@@ -40,8 +40,9 @@ export function FinanceScreen({
 
   function renderHero(): ReactElement {
     if (!invoices.data) return <ResourcePlaceholder resource={invoices} />;
-    if (mostUrgent)
+    if (mostUrgent) {
       return <InvoiceHero invoice={mostUrgent} onOpenDetail={openDetail} />;
+    }
     if (paid.length > 0) return <AllPaidCard />;
     return (
       <EmptyState

@@ -106,8 +106,9 @@ export function AcceptedIncidentDetail({
   incidentId,
 }: AcceptedIncidentDetailProps): ReactElement {
   const resource = useIncident(incidentId);
-  if (resource.data)
+  if (resource.data) {
     return <IncidentThread incident={resource.data} resource={resource} />;
+  }
   return (
     <ScrollContent>
       <ResourcePlaceholder resource={resource} skeletonRowCount={3} />

@@ -64,7 +64,7 @@ export function LinesScreen(): ReactElement {
 
   function renderEmptyList(): ReactElement {
     if (!lines.data) return <ResourcePlaceholder resource={lines} />;
-    if (lines.data.length === 0)
+    if (lines.data.length === 0) {
       return (
         <EmptyState
           icon={Route}
@@ -72,6 +72,7 @@ export function LinesScreen(): ReactElement {
           message={t('empty.message')}
         />
       );
+    }
     return (
       <EmptyState
         icon={SearchX}

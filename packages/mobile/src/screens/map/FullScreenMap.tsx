@@ -23,6 +23,7 @@ import type { Coordinate } from '../../ports/location';
 import { sizes, spacing } from '../../theme/tokens';
 
 const INITIAL_SHEET_FRACTION = 0.46;
+const MAX_INITIAL_SHEET_FRACTION = 0.7;
 const CONTROL_SIZE = sizes.touchTarget + spacing.lg;
 
 interface FullScreenMapProps {
@@ -44,7 +45,7 @@ export function FullScreenMap({
   const navigation = useNavigation();
   const { StopMap } = useCapabilities();
   const safeArea = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const ownStopId = useOwnStop(direction)?.id;
   const [selectedStopId, setSelectedStopId] = useState<string>();
   const [focus, setFocus] = useState(INITIAL_MAP_FOCUS);
@@ -70,7 +71,10 @@ export function FullScreenMap({
   });
 
   const scene = buildMapScene(stops, trip, ownStopId);
-  const sheetHeight = Math.round(height * INITIAL_SHEET_FRACTION);
+  const sheetHeight = Math.round(
+    height *
+      Math.min(INITIAL_SHEET_FRACTION * fontScale, MAX_INITIAL_SHEET_FRACTION)
+  );
   const controlsTop = safeArea.top + spacing.md;
 
   return (

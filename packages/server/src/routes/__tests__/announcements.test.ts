@@ -112,8 +112,9 @@ describe('history', () => {
     server,
     passenger,
   }) => {
-    for (let index = 0; index < 21; index++)
+    for (let index = 0; index < 21; index++) {
       await publishTestAnnouncement(server);
+    }
     const firstPage = await getPage(passenger);
     await publishTestAnnouncement(server);
     const secondPage = await getPage(passenger, {

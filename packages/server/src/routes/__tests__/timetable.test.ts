@@ -199,8 +199,9 @@ describe('GET /board', () => {
 
 describe('GET /lines', () => {
   test('lists lines in natural order', async ({ server, passenger }) => {
-    for (const code of ['10', '2A', '2'])
+    for (const code of ['10', '2A', '2']) {
       await createTestLine(server, { code });
+    }
     const { body } = await passenger.api.get('/lines');
     expect(body.items.map(line => line.code)).toEqual(['2', '2A', '10']);
   });

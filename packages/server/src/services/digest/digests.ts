@@ -64,8 +64,9 @@ export async function enqueueDigests(context: ServiceContext): Promise<void> {
     if (
       !insertedDigest ||
       insertedDigest.afterSequence === insertedDigest.throughSequence
-    )
+    ) {
       return;
+    }
 
     const subscribers = await transaction.db
       .selectFrom('preferences')

@@ -22,8 +22,9 @@ export async function submitEmailForm(
   ipAddress: string
 ): Promise<DeletionState> {
   const { data: email } = emailSchema.safeParse(form.email);
-  if (!email)
+  if (!email) {
     return { step: 'email', email: form.email, error: 'invalidEmail' };
+  }
 
   try {
     await sendEmailCode(
