@@ -11,6 +11,19 @@ const EXECUTABLE_NAMES = [
   'chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // These start extra renderer processes for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // These use the network. Playwright disables them in the flag that ours replaces.
+  'MediaRouter',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const executablePath =
     readDevEnvironment().CHROMIUM_PATH ||
@@ -28,6 +41,11 @@ function findChromium(): string {
 export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--font-render-hinting=none',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   };
 }

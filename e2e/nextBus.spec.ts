@@ -170,8 +170,9 @@ test('after one online start, the next working day works offline', async ({
   const mondayTrip = await createTripAt(server, line, '2027-01-11T06:10');
   await page.clock.install();
   await app.open(passenger);
-  await expect(page.getByTestId('next-bus')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.getByTestId('next-bus')).toContainText('in 10 min');
+  await page.getByRole('button', { name: 'Line 12, Tatuapé' }).waitFor();
+  await waitForLiveBoard(page);
 
   await app.setNetwork('offline');
   await page.clock.fastForward(3 * DAY_MS);

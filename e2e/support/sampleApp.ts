@@ -9,5 +9,5 @@ export async function openSampleApp(app: AppDriver, server: TestServer) {
   server.clock.setTime(toInstant('06:28'));
   const { email } = await seedSample(server.context);
   await app.open(await server.createPassenger({ email }));
-  await app.page.getByTestId('next-bus').waitFor();
+  await app.page.getByText('At your stop').waitFor();
 }
