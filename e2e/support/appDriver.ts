@@ -2,7 +2,7 @@
 
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { decodeJwt } from 'jose';
+import { buildSignedInStorage } from '../../dev/signedInStorage';
 
 // Chromium itself logs every failed request; the app's own errors remain.
 const NETWORK_LOG_MESSAGE = /^(Failed to load resource|WebSocket )/;
@@ -35,22 +35,17 @@ export class AppDriver {
   async open(passenger?: { token: string }) {
     await this.interceptNetwork();
     if (passenger) {
-      // What a real sign-in leaves behind, the server's clock included.
-      const clockOffsetMs = decodeJwt(passenger.token).iat! * 1000 - Date.now();
-      await this.page.addInitScript(
-        ({ token, offsetMs }) => {
-          if (
-            window.parent !== window ||
-            localStorage.getItem('vaivem/hasLaunched')
-          ) {
-            return;
-          }
-          localStorage.setItem('vaivem/hasLaunched', 'true');
-          localStorage.setItem('vaivem/clockOffsetMs', String(offsetMs));
-          localStorage.setItem('keychain/token', token);
-        },
-        { token: passenger.token, offsetMs: clockOffsetMs }
-      );
+      await this.page.addInitScript(entries => {
+        if (
+          window.parent !== window ||
+          localStorage.getItem('vaivem/hasLaunched')
+        ) {
+          return;
+        }
+        for (const { name, value } of entries) {
+          localStorage.setItem(name, value);
+        }
+      }, buildSignedInStorage(passenger.token));
     }
     await this.page.goto(this.previewUrl);
   }
