@@ -10,7 +10,7 @@ import {
 import type { ServerEvent } from '@vaivem/shared';
 import type { WebSocket } from 'ws';
 
-const SHARD_SIZE = 50;
+const SHARD_SIZE = 200;
 const MIN_BATCH_INTERVAL_MS = 50;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 

@@ -1,5 +1,6 @@
 // Turns committed changes into socket events.
 
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerEvent } from '@vaivem/shared';
 import { recordSessionUses } from '../services/auth/sessions';
 import type { Change, ChangedEntity } from '../services/changes';
@@ -8,13 +9,14 @@ import type { Instance } from './instance';
 
 const RESYNC_EVENT: ServerEvent = { type: 'resync', data: {} };
 const RESYNC_RETRY_DELAY_MS = 1000;
+const LOAD_INTERVAL_MS = 40;
 
 export function relayChanges({
   context,
   changeFeed,
   socketHub,
 }: Instance): void {
-  // Ids that change while a load is in progress share the next query.
+  // Ids that change during or just after a load share the next query.
   const pendingIds = new Map<ChangedEntity, Set<string>>();
   let isLoading = false;
 
@@ -61,6 +63,7 @@ export function relayChanges({
         context.logger.warn({ error, entity }, 'event loading failed');
         await resynchronizeClients();
       }
+      await sleep(LOAD_INTERVAL_MS);
     }
     isLoading = false;
   }

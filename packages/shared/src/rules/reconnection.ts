@@ -3,7 +3,7 @@
 import { SECOND_MS } from './time';
 
 const INITIAL_BACKOFF_MS = SECOND_MS;
-const MAX_BACKOFF_MS = 15 * SECOND_MS;
+const MAX_BACKOFF_MS = 10 * SECOND_MS;
 
 /** Jitter spreads the phones' reconnections after a server restart. */
 export function getBackoffMs(failureCount: number): number {

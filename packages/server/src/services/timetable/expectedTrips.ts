@@ -57,6 +57,10 @@ export async function runWithExpectedTrips<Result>(
           and (closed.line_id is null or closed.line_id = schedules.line_id)
       )
   `.execute(db);
+  // Keeps a join linear when the planner underestimates the trips that match.
+  await sql`create index on expected_trips (schedule_id, service_date)`.execute(
+    db
+  );
   // Autovacuum never collects statistics on a temporary table.
   await sql`analyze expected_trips`.execute(db);
 
