@@ -1,11 +1,12 @@
 // The scrolling board: a summary above the terminal panel and its rows.
 
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Line, Trip } from '@vaivem/shared';
 import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeContext } from '../../theme/ThemeContext';
 import { radii, spacing, terminalColors, themes } from '../../theme/tokens';
+import { List } from '../common/List';
 import { DepartureRow } from './DepartureRow';
 import { PanelHeader, type PanelHeaderProps } from './PanelHeader';
 import { useEnteringKeys } from './useEnteringKeys';
@@ -80,7 +81,7 @@ export function DeparturePanel({
   }
 
   return (
-    <FlashList
+    <List
       {...listProps}
       testID="departures"
       tabIndex={0}

@@ -1,10 +1,6 @@
 // The lines in sections, starred ones first.
 
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { Line } from '@vaivem/shared';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { Divider } from '../common/Divider';
 import { layoutStyles } from '../common/layoutStyles';
+import { List } from '../common/List';
 import { SectionHeader } from '../common/SectionHeader';
 import { LineRow } from './LineRow';
 
@@ -73,7 +70,7 @@ export function LineList({
   );
 
   return (
-    <FlashList
+    <List
       {...listProps}
       data={items}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}

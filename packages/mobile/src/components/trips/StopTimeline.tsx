@@ -1,12 +1,9 @@
 // A trip's stops in order. It opens at the passenger's stop, else at the bus.
 
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { Stop, Trip } from '@vaivem/shared';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { List } from '../common/List';
 import { TimelineRow } from './TimelineRow';
 
 interface StopTimelineProps extends Pick<
@@ -57,7 +54,7 @@ export function StopTimeline({
   useEffect(() => revealSelectedStop(selectedStopId), [selectedStopId]);
 
   return (
-    <FlashList
+    <List
       {...listProps}
       ref={listRef}
       tabIndex={0}

@@ -1,7 +1,7 @@
 // The announcements of one category, or of all, under Today and Earlier.
 
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Announcement, AnnouncementCategory } from '@vaivem/shared';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { EmptyHistory } from '../../components/announcements/EmptyHistory';
 import { Button } from '../../components/common/Button';
 import { Divider } from '../../components/common/Divider';
 import { layoutStyles } from '../../components/common/layoutStyles';
+import { List } from '../../components/common/List';
 import { PagingFooter } from '../../components/common/PagingFooter';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { showToast } from '../../components/common/Toast';
@@ -88,7 +89,7 @@ export function AnnouncementHistory({
   return (
     <>
       <StaleBanner resource={history} style={styles.staleBanner} />
-      <FlashList
+      <List
         {...pullToRefresh}
         ref={listRef}
         data={announcements}

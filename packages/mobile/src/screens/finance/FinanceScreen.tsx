@@ -1,6 +1,5 @@
 // Finance: the most urgent unpaid invoice, any other unpaid ones, then the history.
 
-import { FlashList } from '@shopify/flash-list';
 import type { Invoice } from '@vaivem/shared';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Fragment, type ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/common/Divider';
 import { EmptyState } from '../../components/common/EmptyState';
 import { layoutStyles } from '../../components/common/layoutStyles';
+import { List } from '../../components/common/List';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { AllPaidCard } from '../../components/finance/AllPaidCard';
 import { InvoiceRow } from '../../components/finance/InvoiceRow';
@@ -72,7 +72,7 @@ export function FinanceScreen({
 
   return (
     <DetailScreen title={t('title')}>
-      <FlashList
+      <List
         {...pullToRefresh}
         data={paid}
         renderItem={({ item, index }) => renderRow(item, index)}

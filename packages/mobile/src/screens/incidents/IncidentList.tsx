@@ -2,7 +2,7 @@
 // server's list cannot be loaded.
 
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/common/Divider';
 import { EmptyState } from '../../components/common/EmptyState';
 import { layoutStyles } from '../../components/common/layoutStyles';
+import { List } from '../../components/common/List';
 import { PagingFooter } from '../../components/common/PagingFooter';
 import { IncidentRow } from '../../components/incidents/IncidentRow';
 import { NoticeWithAction } from '../../components/incidents/NoticeWithAction';
@@ -100,7 +101,7 @@ export function IncidentList({
   }
 
   return (
-    <FlashList
+    <List
       {...pullToRefresh}
       ref={listRef}
       data={rows}

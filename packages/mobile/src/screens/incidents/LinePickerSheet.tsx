@@ -1,6 +1,5 @@
 // Finds a line to add to a report.
 
-import { FlashList } from '@shopify/flash-list';
 import { createSearchMatcher, type Line } from '@vaivem/shared';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/common/Divider';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LineBadge } from '../../components/common/LineBadge';
+import { List } from '../../components/common/List';
 import { ListRow } from '../../components/common/ListRow';
 import { SearchField } from '../../components/common/SearchField';
 import { Sheet } from '../../components/common/Sheet';
@@ -32,7 +32,7 @@ function LineSearch({ onSelect }: LineSearchProps): ReactElement {
         value={query}
         onChangeText={setQuery}
       />
-      <FlashList
+      <List
         // New results start at the top.
         key={query}
         data={lines.data.filter(line => isMatch(line.searchTerms))}

@@ -2,7 +2,6 @@
 // detail pane on tablets.
 
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { Direction, Line, Stop } from '@vaivem/shared';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Divider } from '../../components/common/Divider';
 import { layoutStyles } from '../../components/common/layoutStyles';
+import { List } from '../../components/common/List';
 import { Notice } from '../../components/common/Notice';
 import { ScreenFooter } from '../../components/common/ScreenFooter';
 import { LineOverview } from '../../components/lines/LineOverview';
@@ -113,7 +113,7 @@ export function LinePane({
   return (
     <>
       <View style={[layoutStyles.fill, layoutStyles.column]}>
-        <FlashList
+        <List
           {...pullToRefresh}
           data={stops}
           keyExtractor={stop => stop.id}

@@ -1,7 +1,7 @@
 // A searchable list of lines and their stops. A line's stops are fetched only
 // when it is expanded, since an operator can have hundreds of lines.
 
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Direction, Stop } from '@vaivem/shared';
 import Route from 'lucide-react-native/icons/route';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -11,6 +11,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { layoutStyles } from '../../components/common/layoutStyles';
+import { List } from '../../components/common/List';
 import { SearchField } from '../../components/common/SearchField';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { LineDisclosure } from '../../components/profile/LineDisclosure';
@@ -178,7 +179,7 @@ export function StopPicker({
   );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rankLines(lines.data ?? [], {
         query,
